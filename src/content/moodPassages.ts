@@ -1,0 +1,56 @@
+/**
+ * OSIS passages that answer a check-in, keyed by mood: 1 struggling, 2 weary,
+ * 3 steady, 4 hopeful, 5 joyful.
+ */
+export const MOOD_PASSAGES: Record<1 | 2 | 3 | 4 | 5, readonly string[]> = {
+  1: [
+    'Ps.34.18',
+    'Ps.103.13-Ps.103.14',
+    'Isa.41.10',
+    'Ps.61.1-Ps.61.2',
+    'Rom.8.38-Rom.8.39',
+    'Heb.4.15-Heb.4.16',
+    'Ps.46.1',
+    'Rom.8.26',
+  ],
+  2: [
+    'Matt.11.28-Matt.11.29',
+    'Isa.40.11',
+    'Ps.23.2-Ps.23.3',
+    'Exod.33.14',
+    'Ps.62.5-Ps.62.6',
+    'Ps.68.19',
+    'Ps.4.8',
+    'Isa.46.4',
+  ],
+  3: [
+    'Ps.16.8',
+    'Isa.26.3-Isa.26.4',
+    'John.15.4',
+    'Col.2.6-Col.2.7',
+    'Ps.119.105',
+    'Prov.3.5-Prov.3.6',
+    'Mic.6.8',
+    '2Thess.3.5',
+  ],
+  4: [
+    'Rom.15.13',
+    'Lam.3.22-Lam.3.23',
+    'Ps.130.5-Ps.130.6',
+    'Phil.1.6',
+    'Heb.10.23',
+    'Ps.33.20-Ps.33.21',
+    '1Pet.1.3',
+    'Ps.71.14',
+  ],
+  5: [
+    'Ps.16.11',
+    'Ps.100.4-Ps.100.5',
+    'Phil.4.4',
+    'Zeph.3.17',
+    'Luke.1.46-Luke.1.47',
+    'Ps.118.24',
+    'John.15.11',
+    'Ps.92.4',
+  ],
+};
