@@ -3,6 +3,7 @@ import {ESTHER_3_PLAN} from './esther3';
 import {FIRST_FAST_PLAN} from './firstFast';
 import type {FastPlan, PlanId} from './types';
 import {WATER_3_PLAN} from './water3';
+import {WILDERNESS_40_PLAN} from './wilderness40';
 
 /** Every bundled plan, in display order. */
 export const FAST_PLANS: readonly FastPlan[] = [
@@ -10,6 +11,7 @@ export const FAST_PLANS: readonly FastPlan[] = [
   DANIEL_7_PLAN,
   WATER_3_PLAN,
   ESTHER_3_PLAN,
+  WILDERNESS_40_PLAN,
 ];
 
 /** Looks up an unvalidated `id`, such as a route parameter or a server field. */
