@@ -1,0 +1,8 @@
+import {z} from 'zod';
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+/** Instants are epoch milliseconds, which both Firebase SDKs and JSON store unchanged. */
+export const epochMsSchema = z.int().nonnegative();
