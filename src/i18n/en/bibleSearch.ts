@@ -1,0 +1,1 @@
+export const bibleSearch = {} as const;

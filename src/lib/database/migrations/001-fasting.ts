@@ -1,0 +1,8 @@
+export const FASTING_MIGRATION = `
+CREATE TABLE fasts (
+  id TEXT PRIMARY KEY NOT NULL,
+  planId TEXT NOT NULL,
+  startAt INTEGER NOT NULL,
+  updatedAt INTEGER NOT NULL
+) STRICT;
+`;

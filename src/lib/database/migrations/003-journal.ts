@@ -1,0 +1,7 @@
+export const JOURNAL_MIGRATION = `
+CREATE TABLE articleReads (
+  articleId TEXT PRIMARY KEY NOT NULL,
+  readAt INTEGER NOT NULL,
+  updatedAt INTEGER NOT NULL
+) STRICT;
+`;

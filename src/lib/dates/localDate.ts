@@ -1,0 +1,78 @@
+import {TZDate} from '@date-fns/tz';
+import {lightFormat} from 'date-fns/lightFormat';
+
+import {DAY_MS} from './durations';
+
+/** A calendar date as `YYYY-MM-DD`. String order is date order. */
+export type LocalDate = string;
+/** A wall-clock time as `HH:mm`. */
+export type LocalTime = string;
+
+export function toLocalDate(timestamp: number, timeZone: string): LocalDate {
+  return lightFormat(new TZDate(timestamp, timeZone), 'yyyy-MM-dd');
+}
+
+export function toLocalTime(timestamp: number, timeZone: string): LocalTime {
+  return lightFormat(new TZDate(timestamp, timeZone), 'HH:mm');
+}
+
+/** Returns epoch ms. A `time` that DST skips moves forward by the length of the gap. */
+export function toTimestamp(
+  date: LocalDate,
+  time: LocalTime,
+  timeZone: string,
+): number {
+  const fields = new Date(`${date}T${time}:00Z`);
+  return new TZDate(
+    fields.getUTCFullYear(),
+    fields.getUTCMonth(),
+    fields.getUTCDate(),
+    fields.getUTCHours(),
+    fields.getUTCMinutes(),
+    timeZone,
+  ).getTime();
+}
+
+// The functions below compute in UTC, where every date lasts DAY_MS.
+
+export function addLocalDays(date: LocalDate, dayCount: number): LocalDate {
+  return new Date(Date.parse(date) + dayCount * DAY_MS)
+    .toISOString()
+    .slice(0, 10);
+}
+
+/** Returns the first date of the month that is `monthCount` months after the month of `date`. */
+export function getMonthStart(date: LocalDate, monthCount = 0): LocalDate {
+  const monthStart = new Date(date);
+  monthStart.setUTCMonth(monthStart.getUTCMonth() + monthCount, 1);
+  return monthStart.toISOString().slice(0, 10);
+}
+
+/** Returns a negative count when `endDate` precedes `startDate`. */
+export function countDaysBetween(
+  startDate: LocalDate,
+  endDate: LocalDate,
+): number {
+  return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
+}
+
+/** Includes both `firstDate` and `lastDate`. */
+export function listLocalDates(
+  firstDate: LocalDate,
+  lastDate: LocalDate,
+): LocalDate[] {
+  return Array.from(
+    {length: countDaysBetween(firstDate, lastDate) + 1},
+    (_, index) => addLocalDays(firstDate, index),
+  );
+}
+
+/** Returns 1 for January 1. */
+export function getDayOfYear(date: LocalDate): number {
+  return countDaysBetween(`${date.slice(0, 4)}-01-01`, date) + 1;
+}
+
+/** Returns 0 for Sunday. */
+export function getWeekdayIndex(date: LocalDate): number {
+  return new Date(date).getUTCDay();
+}
