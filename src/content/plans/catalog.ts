@@ -1,6 +1,9 @@
+import {DANIEL_21_PLAN} from './daniel21';
 import {DANIEL_7_PLAN} from './daniel7';
+import {DAYLIGHT_7_PLAN} from './daylight7';
 import {ESTHER_3_PLAN} from './esther3';
 import {FIRST_FAST_PLAN} from './firstFast';
+import {PSALMS_21_PLAN} from './psalms21';
 import type {FastPlan, PlanId} from './types';
 import {WATER_3_PLAN} from './water3';
 import {WILDERNESS_40_PLAN} from './wilderness40';
@@ -11,6 +14,9 @@ export const FAST_PLANS: readonly FastPlan[] = [
   DANIEL_7_PLAN,
   WATER_3_PLAN,
   ESTHER_3_PLAN,
+  DAYLIGHT_7_PLAN,
+  DANIEL_21_PLAN,
+  PSALMS_21_PLAN,
   WILDERNESS_40_PLAN,
 ];
 
