@@ -172,6 +172,12 @@ export default defineConfig(
     },
   },
   {
+    name: 'scripts',
+    files: ['scripts/**'],
+    // Node reads process.env at run time; only Metro needs static names.
+    rules: {'expo/no-dynamic-env-var': 'off'},
+  },
+  {
     name: 'tests',
     files: TEST_FILES,
     // A jest.mock() factory cannot use the file's imports.
