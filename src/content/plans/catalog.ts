@@ -3,6 +3,7 @@ import {DANIEL_7_PLAN} from './daniel7';
 import {DAYLIGHT_7_PLAN} from './daylight7';
 import {ESTHER_3_PLAN} from './esther3';
 import {FIRST_FAST_PLAN} from './firstFast';
+import {LENT_PLAN} from './lent';
 import {PSALMS_21_PLAN} from './psalms21';
 import type {FastPlan, PlanId} from './types';
 import {WATER_3_PLAN} from './water3';
@@ -18,6 +19,7 @@ export const FAST_PLANS: readonly FastPlan[] = [
   DANIEL_21_PLAN,
   PSALMS_21_PLAN,
   WILDERNESS_40_PLAN,
+  LENT_PLAN,
 ];
 
 /** Looks up an unvalidated `id`, such as a route parameter or a server field. */
