@@ -14,3 +14,7 @@ export function getPostId(userId: string, fastId: string): string {
 export function getPostActionId(postId: string, userId: string): string {
   return `${postId}_${userId}`;
 }
+
+export function getPostAuthorId(postId: string): string {
+  return postId.replace(/_.*/, '');
+}

@@ -1,0 +1,108 @@
+import type {Transaction} from 'firebase-admin/firestore';
+import {HttpsError} from 'firebase-functions/https';
+
+import type {Group} from '@contracts/groups';
+
+import {assertNotSuspended, readUser, requireCaller} from '../accounts/caller';
+import {consumeRateLimit} from '../accounts/rateLimits';
+import {createBatcher} from '../lib/batcher';
+import type {CallableHandler} from '../lib/callable';
+import {
+  accounts,
+  firestore,
+  getRemovals,
+  groupCodes,
+  groups,
+} from '../lib/firestore';
+import {createRefusal} from '../lib/refusal';
+import {addMember, countGroupsOfUser} from './membership';
+
+async function readApplicant(
+  transaction: Transaction,
+  userId: string,
+  groupId: string | undefined,
+) {
+  const [user, groupCount, removal] = await Promise.all([
+    readUser(transaction, userId),
+    countGroupsOfUser(userId),
+    groupId === undefined
+      ? undefined
+      : transaction.get(getRemovals(groupId).doc(userId)),
+  ]);
+  return {...user, userId, groupCount, isRemoved: removal?.exists ?? false};
+}
+
+/** Returns the group with the applicant in it, or throws the applicant's refusal. */
+function admitApplicant(
+  transaction: Transaction,
+  group: Group | undefined,
+  applicant: Awaited<ReturnType<typeof readApplicant>>,
+  now: number,
+): Group {
+  const {userId, groupCount, isRemoved} = applicant;
+  const {account, profile} = requireCaller(
+    applicant.account,
+    applicant.profile,
+  );
+  if (group?.memberIds.includes(userId)) return group;
+  assertNotSuspended(account);
+
+  // At the limit this throws for a correct code too, so guessing reveals nothing.
+  const accountAfterFailure = consumeRateLimit(account, 'failedJoin', now);
+  if (!group || isRemoved) {
+    transaction.set(accounts.doc(userId), accountAfterFailure);
+    throw createRefusal('group_not_found');
+  }
+  return addMember(transaction, group, {profile, groupCount}, now);
+}
+
+/**
+ * Checks the code, membership and capacity for all `userIds` in one transaction.
+ * Refusals are returned, because a throw would roll back the other users' joins
+ * and the failure counters.
+ */
+function admitUsers(code: string, userIds: string[]) {
+  return firestore.runTransaction(async transaction => {
+    const groupId = (await transaction.get(groupCodes.doc(code))).data()
+      ?.groupId;
+    const applicants = await Promise.all(
+      [...new Set(userIds)].map(userId =>
+        readApplicant(transaction, userId, groupId),
+      ),
+    );
+    // Every join contends for the group, so it is locked last.
+    const storedGroup =
+      groupId === undefined
+        ? undefined
+        : (await transaction.get(groups.doc(groupId))).data();
+
+    const now = Date.now();
+    const refusals = new Map<string, HttpsError>();
+    let group = storedGroup;
+    for (const applicant of applicants) {
+      try {
+        group = admitApplicant(transaction, group, applicant, now);
+      } catch (error) {
+        if (!(error instanceof HttpsError)) throw error;
+        refusals.set(applicant.userId, error);
+      }
+    }
+    if (group && group !== storedGroup)
+      transaction.set(groups.doc(group.id), group);
+    return {group, refusals};
+  });
+}
+
+// Concurrent transactions on one group abort each other, so the joins that
+// reach this instance together share one.
+const enqueueJoin = createBatcher(admitUsers);
+
+export const handleJoinGroup: CallableHandler<'joinGroupByCode'> = async (
+  {code},
+  {userId},
+) => {
+  const {group, refusals} = await enqueueJoin(code, userId);
+  const refusal = refusals.get(userId);
+  if (refusal || !group) throw refusal ?? createRefusal('group_not_found');
+  return {group};
+};
