@@ -154,7 +154,7 @@ export const DANIEL_21_PLAN: FastPlan = {
       title: 'The day of small things',
       reading: 'Zech.4.6-Zech.4.10',
       devotional:
-        'Zerubbabel has a mountain of rubble, a discouraged crew and a piece of string with a weight on the end. The word that comes to him is that the work will be finished by God’s Spirit, and that when the last stone goes up everyone will shout about grace. Meanwhile heaven is glad just to see the plumb line in his hand. You might have hoped for bigger changes by the seventeenth day. A slightly longer patience or five minutes of real prayer can seem hardly worth mentioning. God does not despise them, so neither should you.',
+        'Zerubbabel has a mountain of rubble, a discouraged crew and a stone on the end of a string. The word that comes to him is that the work will be finished by God’s Spirit, and that when the last stone goes up everyone will shout about grace. Meanwhile heaven is glad just to see the plumb line in his hand. You might have hoped for bigger changes by the seventeenth day. A slightly longer patience or five minutes of real prayer can seem hardly worth mentioning. God does not despise them, so neither should you.',
       prayer: 'Spirit of God, finish the small thing you have started in me.',
     },
     {

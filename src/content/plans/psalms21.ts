@@ -97,7 +97,7 @@ export const PSALMS_21_PLAN: FastPlan = {
       title: 'When I kept silent',
       reading: 'Ps.32',
       devotional:
-        'Keeping a secret from God is exhausting, and pointless as well. David remembers how it drained him, like the heat of high summer, day after day. Then he owned up, and the forgiveness arrives in the very same verse, with no waiting period. The man who had been hiding from God now calls God his hiding place. Is there something you have been walking around for a while? Say it in plain words, without the explanation you have prepared. Then read the opening verses again, because they describe you.',
+        'Keeping a secret from God is exhausting, and pointless as well. David remembers how it drained him, like the heat of high summer, day after day. Then he owned up, and the forgiveness arrives in the very same verse, with no waiting period. The man who had been hiding from God now calls God his hiding place. Perhaps you know just what you have been avoiding. Say it in plain words, without the explanation you have prepared. Then read the opening verses again, because they describe you.',
       prayer: 'God, I am done with hiding; thank you for forgiving me.',
     },
     {

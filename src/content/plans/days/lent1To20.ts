@@ -103,7 +103,7 @@ export const LENT_DAYS_1_TO_20: PlanDay[] = [
     title: 'Bigger barns',
     reading: 'Luke.12.13-Luke.12.21',
     devotional:
-      'Listen to the rich farmer and count how often he says “I” and “my.” He has had a wonderful harvest and has nobody to discuss it with but himself. It never crosses his mind that there is storage available in his neighbors’ empty kitchens. He has planned for everything except meeting God. Giving to the poor has always gone along with fasting in Lent, because it loosens the same grip. Open a closet or a bank statement today and find something you have more of than you need. Move it along while you can.',
+      'The rich farmer’s favorite words are “I” and “my.” He has had a wonderful harvest and has nobody to discuss it with but himself. It never crosses his mind that there is storage available in his neighbors’ empty kitchens. He has planned for everything except meeting God. Giving to the poor has always gone along with fasting in Lent, because it loosens the same grip. Open a closet or a bank statement today and find something you have more of than you need. Move it along while you can.',
     prayer: 'God, make me rich in the things that matter to you.',
   },
   {

@@ -33,14 +33,14 @@ export const LENT_DAYS_21_TO_40: PlanDay[] = [
     title: 'Two prayers',
     reading: 'Luke.18.9-Luke.18.14',
     devotional:
-      'This is an uncomfortable parable to read during a fast, since the man who fasts is the one who gets it wrong. Everything the Pharisee says about himself is probably true. But he prays with one eye on the person behind him, and he asks for nothing, so he leaves with nothing. The tax collector has a single line and goes home right with God. Be careful, too, of thanking God that you are not like the Pharisee. Set aside your twenty-five days, well kept or badly, and stand at the back.',
+      'This is an uncomfortable parable to read during a fast, since the man who fasts is the one who gets it wrong. Everything the Pharisee says about himself is probably true. But he prays with one eye on the person behind him, and he asks for nothing, so he leaves with nothing. The tax collector has a single line and goes home right with God. Be careful, too, of thanking God that you are not like the Pharisee. Leave your Lent at the door, well kept or badly, and stand at the back.',
     prayer: 'God, be merciful to me, a sinner.',
   },
   {
     title: 'Like a child',
     reading: 'Luke.18.15-Luke.18.17',
     devotional:
-      'Luke says they were bringing babies, who could not follow a sermon or keep a commandment and had to be carried there. The disciples think Jesus has more important people to see. He tells them that the kingdom belongs to such as these, and that there is no other way in. An infant is an expert at just one thing, which is being given what it needs. How are you at that? Let somebody help you today without evening the score. When you pray, skip the progress report and ask to be picked up.',
+      'Luke says they were bringing babies, who could not follow a sermon or keep a commandment and had to be carried there. The disciples think Jesus has more important people to see. But the kingdom, he says, belongs to such as these, and there is no other way in. An infant is an expert at just one thing, which is being given what it needs. How are you at that? Let somebody help you today without evening the score. When you pray, skip the progress report and ask to be picked up.',
     prayer: 'Jesus, I have nothing to bring; receive me as you received them.',
   },
   {
@@ -61,7 +61,7 @@ export const LENT_DAYS_21_TO_40: PlanDay[] = [
     title: 'Come down',
     reading: 'Luke.19.1-Luke.19.10',
     devotional:
-      'Zacchaeus has found a way to see Jesus without having to meet him. It lasts until Jesus stops under the tree, looks up and invites himself to stay. No conditions are mentioned. Yet before the visit is over, the town’s chief tax collector is giving away half his fortune and working out whom he has cheated. Being welcomed has done what years of being despised never could. Repentance, for him, comes with figures attached. Is there something you ought to return, repay or put right? Do it gladly, as a host with Jesus in the house.',
+      'Zacchaeus has found a way to see Jesus without having to meet him. It lasts until Jesus stops under the tree, looks up and invites himself to stay. No conditions are mentioned. Yet before the visit is over, the town’s chief tax collector is giving away half his fortune and working out whom he has cheated. Being welcomed has done what years of being despised never could. Repentance, for him, comes with figures attached. Do you have anything to return, repay or put right? Do it gladly, as a host with Jesus in the house.',
     prayer: 'Come to my house, Lord, and set things right in it.',
   },
   {
@@ -131,14 +131,14 @@ export const LENT_DAYS_21_TO_40: PlanDay[] = [
     title: 'Good Friday',
     reading: 'Luke.23.32-Luke.23.49',
     devotional:
-      'Three times they tell him to save himself, and he stays where he is. Luke lets us hear what he says from the cross. He asks forgiveness for the people who put him there. He promises paradise to a criminal who has nothing to offer but a request to be remembered. Then, in the darkness, he gives his spirit into his Father’s hands. His friends stand at a distance and watch, and today that is all that is asked of you. Find some silence this afternoon, and stay there with them.',
+      'Three times they tell him to save himself, and he will not. Luke lets us hear what he says from the cross. He asks forgiveness for the people who put him there. He promises paradise to a criminal who has nothing to offer but a request to be remembered. Then, in the darkness, he gives his spirit into his Father’s hands. His friends stand at a distance and watch, and today that is all that is asked of you. Find some silence this afternoon, and stay there with them.',
     prayer: 'Jesus, remember me when you come into your kingdom.',
   },
   {
     title: 'Holy Saturday',
     reading: 'Luke.23.50-Luke.23.56',
     devotional:
-      'Joseph does what can be done, with a linen cloth and a new tomb. The women note the place, go home and prepare their spices. Then the Sabbath comes, and there is nothing left to do but rest. They do not know what we know about the morning. Much of life is spent on this day, after the loss and before any sign of what God will do. Your forty days end here, in stillness, and the next thing will be entirely his work. Lay down your fast tonight, and be ready to get up early.',
+      'Joseph does what can be done, with a linen cloth and a new tomb. The women note the place, go home and prepare their spices. Then the Sabbath comes, and there is nothing left to do but rest. They do not know what we know about the morning. Much of life is spent on this day, after the loss and before any sign of what God will do. The forty days end here, in stillness, and the next thing will be entirely his work. Lay down your fast tonight, and be ready to get up early.',
     prayer: 'God of the silent tomb, I rest and wait for your dawn.',
   },
 ];

@@ -5,7 +5,7 @@ export const WILDERNESS_DAYS_1_TO_20: PlanDay[] = [
     title: 'Beloved first',
     reading: 'Matt.3.13-Matt.3.17',
     devotional:
-      'Before Jesus has preached a sermon or gone a single day without bread, a voice from heaven calls him beloved. He walks into the wilderness with the river still in his hair and those words in his ears. The order matters for anyone setting out on forty days. If you fast in order to be loved, every stumble will frighten you. In Christ you are already welcome, and that leaves you free to go slowly, to learn and to begin again. Stay at the Jordan today. The desert can wait until you have heard this.',
+      'Before Jesus has preached a sermon or faced one day in the desert, a voice from heaven calls him beloved. He walks into the wilderness with the river still in his hair and those words in his ears. The order matters for anyone setting out on forty days. If you fast in order to be loved, every stumble will frighten you. In Christ you are already welcome, and that leaves you free to go slowly, to learn and to begin again. Stay at the Jordan today. The desert can wait until you have heard this.',
     prayer: 'Father, let me set out as a child who is already loved.',
   },
   {

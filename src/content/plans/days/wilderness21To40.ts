@@ -117,7 +117,7 @@ export const WILDERNESS_DAYS_21_TO_40: PlanDay[] = [
     title: 'Jesus alone',
     reading: 'Matt.17.1-Matt.17.8',
     devotional:
-      'Moses and Elijah each spent forty days with God at Horeb, and here they are on another mountain, talking with Jesus. Peter wants to put up tents and make the moment last. The voice from the cloud interrupts him with the words spoken at the Jordan, and adds an instruction: listen to him. Then the brightness fades, a hand touches the frightened disciples, and there is only Jesus. Whatever high points these weeks have held, you cannot camp in them. The one who shone on the summit also walks down the hill with you.',
+      'Moses and Elijah each fasted forty days and met God at Horeb, and here they are on another mountain, talking with Jesus. Peter wants to put up tents and make the moment last. The voice from the cloud interrupts him with the words spoken at the Jordan, and adds an instruction: listen to him. Then the brightness fades, a hand touches the frightened disciples, and there is only Jesus. Whatever high points these weeks have held, you cannot camp in them. The one who shone on the summit also walks down the hill with you.',
     prayer: 'Beloved Son of God, I want to listen to you.',
   },
   {
