@@ -1,0 +1,44 @@
+import {browserLocalPersistence} from 'firebase/auth';
+import {TextInput} from 'react-native';
+
+import {clock} from '@/services/phone/clock';
+import {createFirebaseConnector} from '@/services/phone/firebase';
+import type {Network, Services} from '@/services/types';
+
+import {initializeEmulatorFirebase} from '../emulatorFirebase';
+import {createBrowserDatabaseFiles} from './databaseFiles';
+import {DateTimeInput} from './DateTimeInput';
+import {mediaStore} from './mediaStore';
+import {createRecordingPushService} from './pushService';
+import {sharing} from './sharing';
+import {exposeTestApi} from './testApi';
+
+const network: Network = {
+  subscribe(listener) {
+    const controller = new AbortController();
+    const notifyListener = () => listener(navigator.onLine);
+    addEventListener('online', notifyListener, {signal: controller.signal});
+    addEventListener('offline', notifyListener, {signal: controller.signal});
+    notifyListener();
+    return () => controller.abort();
+  },
+};
+
+export function createBrowserServices(): Services {
+  const services = {
+    clock,
+    databaseFiles: createBrowserDatabaseFiles(),
+    pushService: createRecordingPushService(),
+    mediaStore,
+    network,
+    sharing,
+    deviceLock: {isAvailable: async () => true, authenticate: async () => true},
+    connectFirebase: createFirebaseConnector(() =>
+      initializeEmulatorFirebase(browserLocalPersistence),
+    ),
+    DateTimeInput,
+    SheetTextInput: TextInput,
+  };
+  exposeTestApi(services, services.pushService);
+  return services;
+}
