@@ -1,0 +1,16 @@
+export const PROJECT_ID = 'demo-horeb';
+
+/** Returns `host:port`. It throws outside the emulators, so that nothing reaches a real project. */
+export function getEmulatorHost(
+  variableName:
+    | 'FIREBASE_AUTH_EMULATOR_HOST'
+    | 'FIRESTORE_EMULATOR_HOST'
+    | 'FUNCTIONS_EMULATOR_HOST',
+): string {
+  const {[variableName]: host} = process.env;
+  if (!host)
+    throw new Error(
+      `${variableName} must be set: run this inside the emulators`,
+    );
+  return host;
+}
