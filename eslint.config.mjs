@@ -46,8 +46,14 @@ const IMPORT_ZONES = [
   })),
   {
     target: [...LAYERS.flat(), 'functions/src'],
-    from: ['dev', 'e2e', 'media', 'scripts', 'test'],
+    from: ['dev', 'e2e', 'scripts', 'test'],
     message: 'Production code must not import development or test code.',
+  },
+  {
+    target: LAYERS.flat(),
+    from: 'media',
+    except: ['catalog.json'],
+    message: 'Media files are downloaded through MediaStore, not bundled.',
   },
 ];
 
@@ -114,7 +120,7 @@ export default defineConfig(
       // Metro bundles assets through require(), and fails on obscenity's ES module build.
       '@typescript-eslint/no-require-imports': [
         'error',
-        {allow: ['^obscenity$', '\\.(db|sqlite|json|m4a|png|ttf|wasm)$']},
+        {allow: ['^obscenity$', '\\.(sqlite|json|m4a|png|ttf|wasm)$']},
       ],
     },
   },

@@ -12,7 +12,7 @@ describe('findContentErrors', () => {
   it.each([
     'dev/index.ts',
     'test/renderApp.tsx',
-    'media/catalog.json',
+    'dev/seed/logins.json',
     'app/index.test.tsx',
   ])('names the source %s', name => {
     expect(
@@ -26,6 +26,12 @@ describe('findContentErrors', () => {
         createExport({assets: [createEntry('media/hymn.m4a')]}),
       ),
     ).toEqual(['media/hymn.m4a must not be in a production export']);
+  });
+
+  it('accepts the media catalog', () => {
+    const sources = [createEntry('media/catalog.json')];
+
+    expect(findContentErrors(createExport({sources}))).toEqual([]);
   });
 
   it('accepts a nested directory named dev or media', () => {

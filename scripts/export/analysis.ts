@@ -17,6 +17,7 @@ const MAX_TOTAL_BYTES = 20 * MEGABYTE;
 // dev/ is also reachable through its workspace link.
 const DEVELOPMENT_PATH =
   /^(dev|e2e|media|scripts|test|node_modules\/@horeb)\/|\.test\.tsx?$/;
+const MEDIA_CATALOG_PATH = 'media/catalog.json';
 
 export function formatMegabytes(byteCount: number) {
   return `${(byteCount / MEGABYTE).toFixed(2)} MB`;
@@ -30,7 +31,7 @@ export function getTotalByteCount({bundleByteCount, assets}: AppExport) {
 export function findContentErrors({sources, assets}: AppExport) {
   const names = new Set([...sources, ...assets].map(entry => entry.name));
   return [...names]
-    .filter(name => DEVELOPMENT_PATH.test(name))
+    .filter(name => DEVELOPMENT_PATH.test(name) && name !== MEDIA_CATALOG_PATH)
     .map(name => `${name} must not be in a production export`);
 }
 
