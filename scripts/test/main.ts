@@ -1,0 +1,25 @@
+import {runCommand, runMain} from '../process';
+
+/** These projects share the emulators' data, so their files run one at a time. */
+const SERIAL_PROJECTS = ['serial-ios', 'serial-server'];
+
+runMain(async () => {
+  const args = process.argv.slice(2);
+  // A path filter can match files in only one of the two runs.
+  const jestArgs = args.length > 0 ? [...args, '--passWithNoTests'] : [];
+
+  const parallelExitCode = await runCommand([
+    'jest',
+    ...jestArgs,
+    '--ignoreProjects',
+    ...SERIAL_PROJECTS,
+  ]);
+  const serialExitCode = await runCommand([
+    'jest',
+    ...jestArgs,
+    '--runInBand',
+    '--selectProjects',
+    ...SERIAL_PROJECTS,
+  ]);
+  return parallelExitCode || serialExitCode;
+});
