@@ -1,16 +1,15 @@
-import {signInWithEmailAndPassword} from 'firebase/auth';
-
 import type {SqlParams} from '@/lib/database/types';
 import type {LocalNotification, Services} from '@/services/types';
 
 import {devControls, type DevControls} from '../devControls';
+import {signInTestLogin} from '../signInTestLogin';
 import type {RecordingPushService} from './pushService';
 
 interface TestApi {
   setControls(controls: Partial<DevControls>): void;
   /** Runs one statement on the user's database, whatever `databaseMode` is, and returns its rows. */
   runSql(sql: string, params?: SqlParams): Promise<unknown[]>;
-  signIn(email: string, password: string): Promise<void>;
+  signIn(email: string): Promise<void>;
   listNotifications(): LocalNotification[];
   tapNotification(href: string): void;
 }
@@ -28,9 +27,7 @@ export function exposeTestApi(
     setControls: controls => devControls.setState(controls),
     runSql: async (sql, params) =>
       (await databaseFiles.openUserDatabase()).getAll(sql, params),
-    async signIn(email, password) {
-      await signInWithEmailAndPassword(connectFirebase().auth, email, password);
-    },
+    signIn: email => signInTestLogin(connectFirebase().auth, email),
     listNotifications: pushService.listPending,
     tapNotification: pushService.emitTap,
   };

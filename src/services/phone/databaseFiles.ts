@@ -8,7 +8,7 @@ import type {SqlConnection} from '@/lib/database/types';
 import type {DatabaseFiles} from '../types';
 import {copyAsset, createDirectory} from './files';
 
-export function toConnection(database: SQLiteDatabase): SqlConnection {
+function toConnection(database: SQLiteDatabase): SqlConnection {
   return {
     getAll: (sql, params = []) => database.getAllAsync(sql, [...params]),
     getFirst: (sql, params = []) => database.getFirstAsync(sql, [...params]),
