@@ -42,6 +42,7 @@ export function createAppConfig(rootDirectory: string): ExpoConfig {
         monochromeImage: `${brandDirectory}/adaptive-monochrome.png`,
       },
     },
+    updates: {enabled: false},
     experiments: {reactCompiler: true, typedRoutes: false},
     plugins: [
       ['expo-router', {sitemap: false}],

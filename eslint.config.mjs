@@ -178,10 +178,13 @@ export default defineConfig(
     },
   },
   {
-    name: 'scripts',
-    files: ['scripts/**'],
+    name: 'node',
+    files: ['{dev/seed,functions,scripts}/**', ...TEST_FILES],
     // Node reads process.env at run time; only Metro needs static names.
-    rules: {'expo/no-dynamic-env-var': 'off'},
+    rules: {
+      'expo/no-dynamic-env-var': 'off',
+      'expo/no-env-var-destructuring': 'off',
+    },
   },
   {
     name: 'tests',
