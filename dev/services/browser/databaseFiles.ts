@@ -24,6 +24,8 @@ async function loadSqlite(): Promise<Sqlite3Static> {
       reject(new Error(`Failed to load ${SQLITE_SCRIPT_URL}`));
     document.head.append(script);
   });
+  // Silences the warning that OPFS is unavailable: these databases stay in memory.
+  Object.assign(globalThis, {sqlite3ApiConfig: {warn() {}}});
   return sqlite3InitModule();
 }
 
