@@ -2,10 +2,14 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 
-jest.mock('react-native-reanimated', () => ({
-  ...require('react-native-reanimated/mock'),
+// expo-router's testing library installs this mock too, so the missing hook is added to it here.
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
   useReducedMotion: () => false,
 }));
+jest.mock('react-native-reanimated', () =>
+  require('react-native-reanimated/mock'),
+);
 
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
@@ -28,3 +32,5 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({x: 0, y: 0, width: 390, height: 844}),
   measureItemLayout: () => ({x: 0, y: 0, width: 390, height: 80}),
 }));
+
+jest.mock('expo-splash-screen', () => ({hide: jest.fn()}));

@@ -1,1 +1,7 @@
-export const home = {} as const;
+export const home = {
+  greeting: {
+    morning: 'Good morning',
+    afternoon: 'Good afternoon',
+    evening: 'Good evening',
+  },
+} as const;

@@ -1,0 +1,5 @@
+import 'tsx/cjs';
+
+import {createAppConfig} from '../app.config';
+
+export default {...createAppConfig('..'), platforms: ['ios', 'android', 'web']};

@@ -1,0 +1,133 @@
+import {useState, type ReactNode} from 'react';
+import {
+  useController,
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {View, type TextInputProps} from 'react-native';
+
+import {countCodePoints} from '@contracts/text';
+
+import {FieldError} from './FieldError';
+import {Column, Row} from './Layout';
+import {ThemedText} from './ThemedText';
+import {useFieldInput, useFieldStyles} from './useFieldInput';
+
+interface TextFieldProps extends TextInputProps {
+  label: string;
+  value: string;
+  /** In code points. Longer text is kept and marked as an error, never cut. */
+  maxLength?: number;
+  hint?: string;
+  error?: string;
+  trailing?: ReactNode;
+}
+
+export function TextField({
+  label,
+  value,
+  maxLength,
+  hint,
+  error,
+  trailing,
+  style,
+  onBlur,
+  onFocus,
+  ...inputProps
+}: TextFieldProps) {
+  const {t} = useTranslation();
+  const styles = useFieldStyles();
+  const {Input, sharedProps} = useFieldInput();
+  const [isFocused, setIsFocused] = useState(false);
+
+  const length = countCodePoints(value.trim().normalize('NFC'));
+  const limit = maxLength ?? Infinity;
+  const excessCount = length - limit;
+  const errorMessage =
+    excessCount > 0
+      ? t('field.tooLong', {count: excessCount, maxLength: limit})
+      : error;
+
+  return (
+    <Column gap="sm">
+      <Row gap="sm" align="flex-end">
+        <ThemedText variant="label" color="textSecondary" style={{flex: 1}}>
+          {label}
+        </ThemedText>
+        {maxLength !== undefined && (
+          <ThemedText
+            variant="caption"
+            color={excessCount > 0 ? 'rose' : 'textTertiary'}
+            isTabular>
+            {t('field.counter', {length, maxLength})}
+          </ThemedText>
+        )}
+      </Row>
+      <View
+        style={[
+          styles.box,
+          isFocused && styles.focusedBox,
+          !!errorMessage && styles.invalidBox,
+        ]}>
+        <Input
+          {...sharedProps}
+          {...inputProps}
+          aria-label={label}
+          value={value}
+          onFocus={event => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={event => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multilineInput,
+            style,
+          ]}
+        />
+        {trailing}
+      </View>
+      <FieldError message={errorMessage} />
+      {!!hint && !errorMessage && (
+        <ThemedText variant="caption" color="textTertiary">
+          {hint}
+        </ThemedText>
+      )}
+    </Column>
+  );
+}
+
+interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
+  TextFieldProps,
+  'value' | 'onChangeText' | 'onBlur'
+> {
+  control: Control<Values, unknown, Output>;
+  name: FieldPathByValue<Values, string>;
+}
+
+/**
+ * A TextField bound to react-hook-form. Use it in a Sheet: a value held outside the sheet's
+ * portal arrives one render late, which moves the caret.
+ */
+export function FormTextField<Values extends FieldValues, Output>({
+  control,
+  name,
+  error,
+  ...fieldProps
+}: FormTextFieldProps<Values, Output>) {
+  const {field, fieldState} = useController({control, name});
+  return (
+    <TextField
+      {...fieldProps}
+      value={field.value}
+      onChangeText={field.onChange}
+      onBlur={field.onBlur}
+      error={error ?? fieldState.error?.message}
+    />
+  );
+}

@@ -1,0 +1,15 @@
+import {Tabs} from 'expo-router/js-tabs';
+
+import {TabBar, TABS} from './TabBar';
+
+export function TabsLayout() {
+  return (
+    <Tabs
+      screenOptions={{headerShown: false}}
+      tabBar={props => <TabBar {...props} />}>
+      {TABS.map(({routeName}) => (
+        <Tabs.Screen key={routeName} name={routeName} />
+      ))}
+    </Tabs>
+  );
+}
