@@ -1,4 +1,6 @@
-import type {Transaction} from 'firebase-admin/firestore';
+import {setTimeout as delay} from 'node:timers/promises';
+
+import {GrpcStatus, type Transaction} from 'firebase-admin/firestore';
 import {HttpsError} from 'firebase-functions/https';
 
 import type {Group} from '@contracts/groups';
@@ -13,9 +15,14 @@ import {
   getRemovals,
   groupCodes,
   groups,
+  hasErrorCode,
 } from '../lib/firestore';
 import {createRefusal} from '../lib/refusal';
 import {addMember, countGroupsOfUser} from './membership';
+
+const RETRY_TIMEOUT_MS = 10_000;
+const BASE_BACKOFF_MS = 100;
+const MAX_BACKOFF_EXPONENT = 5;
 
 async function readApplicant(
   transaction: Transaction,
@@ -70,11 +77,11 @@ function admitUsers(code: string, userIds: string[]) {
         readApplicant(transaction, userId, groupId),
       ),
     );
-    // Every join contends for the group, so it is locked last.
-    const storedGroup =
-      groupId === undefined
-        ? undefined
-        : (await transaction.get(groups.doc(groupId))).data();
+    // Transactions that each hold a read lock on the group deadlock when they
+    // write it. So read it last, without a lock, and write with a precondition.
+    const snapshot =
+      groupId === undefined ? undefined : await groups.doc(groupId).get();
+    const storedGroup = snapshot?.data();
 
     const now = Date.now();
     const refusals = new Map<string, HttpsError>();
@@ -87,15 +94,38 @@ function admitUsers(code: string, userIds: string[]) {
         refusals.set(applicant.userId, error);
       }
     }
-    if (group && group !== storedGroup)
-      transaction.set(groups.doc(group.id), group);
+    if (group && group !== storedGroup) {
+      transaction.update(
+        groups.doc(group.id),
+        {memberIds: group.memberIds},
+        {lastUpdateTime: snapshot?.updateTime},
+      );
+    }
     return {group, refusals};
   });
 }
 
-// Concurrent transactions on one group abort each other, so the joins that
-// reach this instance together share one.
-const enqueueJoin = createBatcher(admitUsers);
+/** Repeats `admitUsers`, with jittered backoff, while other writes to the group commit first. */
+export async function admitUsersWithRetry(code: string, userIds: string[]) {
+  const deadline = Date.now() + RETRY_TIMEOUT_MS;
+  for (let attempt = 1; Date.now() < deadline; attempt++) {
+    try {
+      return await admitUsers(code, userIds);
+    } catch (error) {
+      if (!hasErrorCode(error, GrpcStatus.FAILED_PRECONDITION)) throw error;
+      await delay(
+        Math.random() *
+          BASE_BACKOFF_MS *
+          2 ** Math.min(attempt, MAX_BACKOFF_EXPONENT),
+      );
+    }
+  }
+  throw createRefusal('contention');
+}
+
+// Only one write to a group succeeds at a time, so the joins that reach this
+// instance together share a transaction.
+const enqueueJoin = createBatcher(admitUsersWithRetry);
 
 export const handleJoinGroup: CallableHandler<'joinGroupByCode'> = async (
   {code},
