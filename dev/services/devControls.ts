@@ -55,5 +55,8 @@ export const devControls = createStore<DevControls>()(
   persist(() => ({...DEFAULT_CONTROLS, ...globalThis.horebInitialControls}), {
     name: 'horeb-dev-controls',
     storage: createJSONStorage(getStorage),
+    // Failing reads at launch keep the menu from mounting, and a phone has no `horebDev` to undo them.
+    partialize: controls =>
+      Platform.OS === 'web' ? controls : {...controls, databaseMode: 'normal'},
   }),
 );
