@@ -1,7 +1,7 @@
 import {StyleSheet} from 'react-native';
 
 import type {Tone} from '@/styles/themes';
-import {RADIUS, SPACING} from '@/styles/tokens';
+import {RADIUS} from '@/styles/tokens';
 import {useTheme} from '@/styles/useTheme';
 
 import {Icon, type IconName} from './Icon';

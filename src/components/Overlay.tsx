@@ -2,6 +2,7 @@ import {Portal, PortalHost, PortalProvider} from '@gorhom/portal';
 import {
   useEffect,
   useEffectEvent,
+  useId,
   useState,
   type Dispatch,
   type PropsWithChildren,
@@ -23,16 +24,18 @@ import {useTheme} from '@/styles/useTheme';
 
 const HOST_NAME = 'overlays';
 
-const [OverlayCountContext, useOverlayCount] = createRequiredContext<
-  [number, Dispatch<SetStateAction<number>>]
->('OverlayCountContext');
+/** The open overlays, bottom first. Screen readers reach only the last one. */
+const [OverlayIdsContext, useOverlayIds] =
+  createRequiredContext<[string[], Dispatch<SetStateAction<string[]>>]>(
+    'OverlayIdsContext',
+  );
 
 export function OverlayProvider({children}: PropsWithChildren) {
-  const overlayCountState = useState(0);
+  const overlayIdsState = useState<string[]>([]);
   return (
-    <OverlayCountContext value={overlayCountState}>
+    <OverlayIdsContext value={overlayIdsState}>
       <PortalProvider shouldAddRootHost={false}>{children}</PortalProvider>
-    </OverlayCountContext>
+    </OverlayIdsContext>
   );
 }
 
@@ -41,13 +44,13 @@ export function OverlayProvider({children}: PropsWithChildren) {
  * refuses to present a modal or a share sheet while another modal is closing.
  */
 export function OverlayHost({children}: PropsWithChildren) {
-  const [overlayCount] = useOverlayCount();
+  const [overlayIds] = useOverlayIds();
   return (
     <>
       <View
         style={{flex: 1}}
         collapsable={false}
-        aria-hidden={overlayCount > 0}>
+        aria-hidden={overlayIds.length > 0}>
         {children}
       </View>
       <PortalHost name={HOST_NAME} />
@@ -83,19 +86,20 @@ interface OverlayProps extends PropsWithChildren {
 /** `children` render at the OverlayHost, so they read only the contexts above it. */
 export function Overlay({role, label, onRequestClose, children}: OverlayProps) {
   const {colors} = useTheme();
-  const [, setOverlayCount] = useOverlayCount();
+  const overlayId = useId();
+  const [overlayIds, setOverlayIds] = useOverlayIds();
   useBackButton(onRequestClose);
   useEffect(() => {
     Keyboard.dismiss();
-    setOverlayCount(count => count + 1);
-    return () => setOverlayCount(count => count - 1);
-  }, [setOverlayCount]);
+    setOverlayIds(ids => [...ids, overlayId]);
+    return () => setOverlayIds(ids => ids.filter(id => id !== overlayId));
+  }, [overlayId, setOverlayIds]);
 
   return (
     <Portal hostName={HOST_NAME}>
       <Animated.View
         role={role}
-        aria-modal
+        aria-hidden={overlayIds.slice(0, -1).includes(overlayId)}
         aria-label={label}
         onAccessibilityEscape={onRequestClose}
         entering={FadeIn.duration(MOTION_DURATION_MS)}

@@ -3,12 +3,14 @@ import {createStore, useStore, type StoreApi} from 'zustand';
 import {useShallow} from 'zustand/react/shallow';
 
 import {createRequiredContext} from '@/lib/createRequiredContext';
-import {MINUTE_MS, SECOND_MS} from '@/lib/dates/durations';
+import {MINUTE_MS} from '@contracts/time';
 import {formatTimestamp, type TimestampStyle} from '@/lib/dates/format';
 import {toLocalDate, type LocalDate} from '@/lib/dates/localDate';
 
 import {useServices} from './ServicesContext';
 import type {Clock} from './types';
+
+const TICK_INTERVAL_MS = 1000;
 
 interface ClockState {
   now: number;
@@ -32,7 +34,7 @@ export function ClockProvider({children}: PropsWithChildren) {
   useEffect(() => {
     const intervalId = setInterval(
       () => store.setState(({timeZone}) => readClock(clock, timeZone)),
-      SECOND_MS,
+      TICK_INTERVAL_MS,
     );
     const unsubscribe = clock.subscribe(() => store.setState(readClock(clock)));
     return () => {

@@ -15,6 +15,7 @@ const UNTRANSPILED_PACKAGES = [
   '@react-native',
   'expo',
   '@expo',
+  '@formatjs',
   'standard-navigation',
   '@shopify/flash-list',
   'bible-passage-reference-parser',

@@ -11,6 +11,7 @@ export const common = {
   clearSearch: 'Clear search',
   previousMonth: 'Previous month',
   nextMonth: 'Next month',
+  notificationChannelName: 'Reminders',
   goHome: 'Go to Home',
   tabs: {
     home: 'Home',

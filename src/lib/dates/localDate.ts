@@ -1,7 +1,7 @@
 import {TZDate} from '@date-fns/tz';
 import {lightFormat} from 'date-fns/lightFormat';
 
-import {DAY_MS} from './durations';
+import {DAY_MS} from '@contracts/time';
 
 /** A calendar date as `YYYY-MM-DD`. String order is date order. */
 export type LocalDate = string;

@@ -1,7 +1,7 @@
 import {CryptoDigestAlgorithm, digest} from 'expo-crypto';
 import {Paths, type File} from 'expo-file-system';
 
-import {SECOND_MS} from '@/lib/dates/durations';
+import {SECOND_MS} from '@contracts/time';
 import type {MediaItem} from '@contracts/mediaCatalog';
 
 import {DownloadError, type DownloadFailureReason} from '../DownloadError';

@@ -3,7 +3,7 @@ import * as Notifications from 'expo-notifications';
 import {Platform} from 'react-native';
 import {z} from 'zod';
 
-import {SECOND_MS} from '@/lib/dates/durations';
+import {SECOND_MS} from '@contracts/time';
 
 import type {PushPermission, PushService} from '../types';
 

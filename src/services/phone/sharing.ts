@@ -5,7 +5,7 @@ import {shareAsync} from 'expo-sharing';
 import {Platform, Share} from 'react-native';
 import {captureRef} from 'react-native-view-shot';
 
-import {MINUTE_MS} from '@/lib/dates/durations';
+import {MINUTE_MS} from '@contracts/time';
 
 import type {Sharing} from '../types';
 import {createDirectory, deleteTemporaryEntry} from './files';
