@@ -1,0 +1,17 @@
+const CHANNEL_WEIGHTS = [0.2126, 0.7152, 0.0722];
+
+function getRelativeLuminance(hexColor: string) {
+  return CHANNEL_WEIGHTS.reduce((luminance, weight, index) => {
+    const channel =
+      parseInt(hexColor.slice(1 + index * 2, 3 + index * 2), 16) / 255;
+    const linearChannel =
+      channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4;
+    return luminance + weight * linearChannel;
+  }, 0);
+}
+
+/** Returns the WCAG 2 contrast ratio of two `#rrggbb` colors. */
+export function getContrastRatio(firstColor: string, secondColor: string) {
+  const luminances = [firstColor, secondColor].map(getRelativeLuminance);
+  return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
+}
