@@ -1,7 +1,11 @@
 import '@expo/metro-runtime';
+import '@/lib/dates/intlPolyfills';
+
+import {createElement} from 'react';
 
 import {registerApp} from '@/registerApp';
 
+import {DevMenu} from './menu/DevMenu';
 import {createDevServices} from './services/createDevServices';
 
-registerApp(createDevServices());
+registerApp(createDevServices(), createElement(DevMenu));

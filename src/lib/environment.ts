@@ -47,3 +47,12 @@ export function getMediaBaseUrl(): string {
     'an https URL',
   ).replace(/\/+$/, '');
 }
+
+export function getSupportEmail(): string {
+  return parseVariable(
+    'EXPO_PUBLIC_SUPPORT_EMAIL',
+    process.env.EXPO_PUBLIC_SUPPORT_EMAIL,
+    z.email(),
+    'an e-mail address',
+  );
+}

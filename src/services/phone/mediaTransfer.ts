@@ -1,13 +1,12 @@
 import {CryptoDigestAlgorithm, digest} from 'expo-crypto';
 import {Paths, type File} from 'expo-file-system';
 
-import {SECOND_MS} from '@contracts/time';
 import type {MediaItem} from '@contracts/mediaCatalog';
 
 import {DownloadError, type DownloadFailureReason} from '../DownloadError';
 import type {DownloadOptions} from '../types';
 
-export const STALL_TIMEOUT_MS = 30 * SECOND_MS;
+export const STALL_TIMEOUT_MS = 30_000;
 /** Space that a download leaves free, so that the user's database can still be written. */
 const RESERVED_BYTES = 20_000_000;
 

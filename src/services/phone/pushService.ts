@@ -3,14 +3,14 @@ import * as Notifications from 'expo-notifications';
 import {Platform} from 'react-native';
 import {z} from 'zod';
 
-import {SECOND_MS} from '@contracts/time';
+import {i18n} from '@/i18n/i18n';
 
 import type {PushPermission, PushService} from '../types';
 
 const CHANNEL_ID = 'reminders';
 const HAS_REQUESTED_KEY = 'hasRequestedNotificationPermission';
 // iOS truncates a trigger to whole seconds and throws unless the result is in the future.
-const MIN_DELAY_MS = 2 * SECOND_MS;
+const MIN_DELAY_MS = 2000;
 
 /** `href` is a path inside the app: it has no scheme and no `//host`. */
 const tapDataSchema = z.object({href: z.string().regex(/^\/(?![/\\])\S*$/)});
@@ -18,7 +18,7 @@ const tapDataSchema = z.object({href: z.string().regex(/^\/(?![/\\])\S*$/)});
 async function createChannel() {
   if (Platform.OS === 'android') {
     await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-      name: 'Reminders',
+      name: i18n.t('notificationChannelName'),
       importance: Notifications.AndroidImportance.HIGH,
     });
   }
