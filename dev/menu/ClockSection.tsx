@@ -2,7 +2,7 @@ import {Button} from '@/components/Button';
 import {Row} from '@/components/Layout';
 import {Section} from '@/components/Section';
 import {ThemedText} from '@/components/ThemedText';
-import {DAY_MS, HOUR_MS} from '@/lib/dates/durations';
+import {DAY_MS, HOUR_MS} from '@contracts/time';
 import {useCurrentMinute, useFormatTimestamp} from '@/services/ClockProvider';
 
 import {devControls} from '../services/devControls';

@@ -34,3 +34,5 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 
 jest.mock('expo-splash-screen', () => ({hide: jest.fn()}));
+
+jest.mock('expo-audio', () => require('../fakes/expoAudio'));
