@@ -124,6 +124,9 @@ export const ALLOWED_PHRASES = [
   'van dyke',
 ];
 
-/** Given names and surnames that equal a blocked word. They pass only with this capitalization. */
+/**
+ * Given names and surnames that equal a blocked word. They pass only with this
+ * capitalization, and not beside a word that makes them an insult.
+ */
 export const ALLOWED_NAME_PATTERN =
-  /\b(?:Dicks?|Dykes?|Cocks?|Coons?|Kike|Gook|Paki|Fuk)\b(?! (?:you|off|u)\b)/g;
+  /(?<!\b(?:a|[Yy]ou|my|[Dd]irty|[Ss]tupid) )\b(?:Dicks?|Dykes?|Cocks?|Coons?|Kike|Gook|Paki|Fuk)\b(?! (?:you|off|u)\b)/g;

@@ -25,7 +25,10 @@ export function createPublicNameSchema(limits: {min: number; max: number}) {
   return z
     .string()
     .overwrite(text =>
-      text.replace(INVISIBLE_PATTERN, '').replace(/[\s\p{Cc}]+/gu, ' '),
+      text
+        .replace(INVISIBLE_PATTERN, '')
+        .replace(/^[\s\p{Cf}\p{M}]+/u, '')
+        .replace(/[\s\p{Cc}]+/gu, ' '),
     )
     .pipe(createPublicTextSchema(limits));
 }

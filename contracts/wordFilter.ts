@@ -75,15 +75,20 @@ function decodeSymbols(text: string): string {
   );
 }
 
+/** Joins spelled-out letters after the first `skippedCount`, which may be a word such as "a". */
+function joinLetters(text: string, skippedCount: number): string {
+  return text.replace(SPELLED_OUT_PATTERN, letters =>
+    letters.replace(/[\s._-]/g, '').slice(skippedCount),
+  );
+}
+
 /** Returns each way to read the text, as words separated by single spaces. */
 function getReadings(text: string): Set<string> {
-  const joinedText = text.replace(SPELLED_OUT_PATTERN, letters =>
-    letters.replace(/[\s._-]/g, ''),
-  );
-  const decodedText = decodeSymbols(joinedText);
+  const decodedText = decodeSymbols(joinLetters(text, 0));
   const readings = [
     text,
     decodedText,
+    joinLetters(text, 1),
     decodedText.replace(/(?<=\p{L})[._-](?=\p{L})/gu, ''),
     ...['a', 'i', 'o', 'u', 'uc'].map(letters =>
       decodedText.replace(/(?<=\p{L})[*#]+(?=\p{L})/gu, letters),

@@ -3,7 +3,8 @@ import {randomUUID} from 'node:crypto';
 import type {CallableName, CallableRequest} from '@contracts/callables';
 import type {UserProfile} from '@contracts/profile';
 
-import {EMPTY_ACCOUNT} from '../../functions/src/lib/documents';
+import {EMPTY_ACCOUNT, type Account} from '../../functions/src/lib/documents';
+import {RATE_LIMITS, type RateLimitName} from '../../functions/src/lib/limits';
 import {adminFirestore} from './adminFirestore';
 import {callFunction} from './callFunction';
 import {getEmulatorHost} from './environment';
@@ -76,4 +77,17 @@ export function createAccounts(count: number): Promise<TestAccount[]> {
       createAccount({displayName: `Member ${index + 1}`}),
     ),
   );
+}
+
+/** Sets server-only state, such as a suspension or a used-up rate limit. */
+export async function updateAccountState(
+  {userId}: TestAccount,
+  state: Partial<Account>,
+) {
+  await adminFirestore.doc(`accounts/${userId}`).update(state);
+}
+
+export function exhaustRateLimit(account: TestAccount, name: RateLimitName) {
+  const usage = {windowStartAt: Date.now(), count: RATE_LIMITS[name].maxCount};
+  return updateAccountState(account, {rateLimits: {[name]: usage}});
 }

@@ -6,7 +6,7 @@ import type {CallableRequest} from '@contracts/callables';
 import type {Group, GroupMember} from '@contracts/groups';
 import {DAY_MS} from '@contracts/time';
 
-import type {TestAccount} from './accounts';
+import {createAccount, type TestAccount} from './accounts';
 import {adminFirestore} from './adminFirestore';
 
 /** Returns the UTC date `dayCount` days from now, as `YYYY-MM-DD`. */
@@ -69,4 +69,18 @@ export async function readMemberDocumentIds(
     .collection(`groups/${groupId}/members`)
     .get();
   return members.docs.map(({id}) => id).sort();
+}
+
+/** Returns a new group with a leader and a member, a removed member and a stranger. */
+export async function createGroupWithRoles() {
+  const [leader, member, removed, stranger] = await Promise.all([
+    createAccount({displayName: 'Leader'}),
+    createAccount({displayName: 'Member'}),
+    createAccount({displayName: 'Removed'}),
+    createAccount({displayName: 'Stranger'}),
+  ]);
+  const {id: groupId, code} = await createGroup(leader);
+  await insertMembers(groupId, [member, removed]);
+  await leader.call('removeMember', {groupId, userId: removed.userId});
+  return {groupId, code, leader, member, removed, stranger};
 }

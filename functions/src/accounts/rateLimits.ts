@@ -1,18 +1,6 @@
-import {DAY_MS, HOUR_MS} from '@contracts/time';
-
-import type {Account, RateLimitName} from '../lib/documents';
+import type {Account} from '../lib/documents';
+import {RATE_LIMITS, type RateLimitName} from '../lib/limits';
 import {createRefusal} from '../lib/refusal';
-
-export const RATE_LIMITS: Record<
-  RateLimitName,
-  {maxCount: number; windowMs: number}
-> = {
-  saveProfile: {maxCount: 30, windowMs: HOUR_MS},
-  publishPost: {maxCount: 120, windowMs: HOUR_MS},
-  createGroup: {maxCount: 10, windowMs: DAY_MS},
-  updateGroup: {maxCount: 240, windowMs: HOUR_MS},
-  failedJoin: {maxCount: 30, windowMs: DAY_MS},
-};
 
 /** Returns `account` with one more use in the fixed window, or throws `rate_limited`. */
 export function consumeRateLimit(

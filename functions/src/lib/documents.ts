@@ -1,7 +1,6 @@
 import type {ReportReason} from '@contracts/feed';
 
-export type RateLimitName =
-  'saveProfile' | 'publishPost' | 'createGroup' | 'updateGroup' | 'failedJoin';
+import type {RateLimitName} from './limits';
 
 export interface FastRecord {
   fastId: string;

@@ -1,0 +1,11 @@
+import {runMain} from '../process';
+import {runModerationCommand} from './commands';
+
+runMain(async () => {
+  // Without it the Admin SDK would pick whichever project the machine defaults to.
+  if (!process.env.GCLOUD_PROJECT) {
+    throw new Error('GCLOUD_PROJECT must be set to the Firebase project id');
+  }
+  console.log(await runModerationCommand(process.argv.slice(2)));
+  return 0;
+});
