@@ -1,0 +1,27 @@
+import {router} from 'expo-router';
+import {useTranslation} from 'react-i18next';
+
+import {ListRow} from '@/components/ListRow';
+import {getPromptForDay, type Prompt} from '@/content/prompts';
+import {getDayOfYear} from '@/lib/dates/localDate';
+import {useToday} from '@/services/ClockProvider';
+
+export function useDailyPrompt(): Prompt {
+  return getPromptForDay(getDayOfYear(useToday()));
+}
+
+/** Today's prompt, for a RowGroup. A tap opens the editor with it. */
+export function DailyPromptRow() {
+  const {t} = useTranslation('journal');
+  const prompt = useDailyPrompt();
+  return (
+    <ListRow
+      icon="create"
+      eyebrow={t('dailyPrompt')}
+      title={prompt.text}
+      onPress={() =>
+        router.push({pathname: '/entry/new', params: {promptId: prompt.id}})
+      }
+    />
+  );
+}
