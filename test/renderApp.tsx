@@ -79,7 +79,8 @@ export async function renderApp({
 /** Kills the app and launches it again with what it stored. */
 export function restartApp(services: TestServices, url = '/') {
   screen.unmount();
-  return renderApp({services, url});
+  // isFirstLaunch leaves the stored onboarding setting as the first launch left it.
+  return renderApp({services, url, isFirstLaunch: true});
 }
 
 /** Waits until the control with this accessible name is enabled, and presses it. */

@@ -1,5 +1,7 @@
 import {createContext, use, type ReactNode} from 'react';
 
+import {OnboardingGate} from '@/features/onboarding/OnboardingGate';
+
 import {AppProviders} from './AppProviders';
 import {StackLayout} from './StackLayout';
 
@@ -9,7 +11,9 @@ export const AccessoryContext = createContext<ReactNode>(null);
 export function RootLayout() {
   return (
     <AppProviders>
-      <StackLayout />
+      <OnboardingGate>
+        <StackLayout />
+      </OnboardingGate>
       {use(AccessoryContext)}
     </AppProviders>
   );
