@@ -1,6 +1,8 @@
 import type {PropsWithChildren} from 'react';
 
+import {JournalLockProvider} from '@/features/journal/lock/JournalLockProvider';
+
 /** The features' app-wide state and background work. Sheets can read these contexts. */
 export function FeatureProviders({children}: PropsWithChildren) {
-  return <>{children}</>;
+  return <JournalLockProvider>{children}</JournalLockProvider>;
 }
