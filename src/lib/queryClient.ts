@@ -1,4 +1,4 @@
-import {MutationCache, QueryClient} from '@tanstack/react-query';
+import {MutationCache, QueryClient, type QueryKey} from '@tanstack/react-query';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -25,4 +25,14 @@ export function createQueryClient(onUnhandledError: () => void): QueryClient {
       mutations: {networkMode: 'always'},
     },
   });
+}
+
+/** Resolves when every mounted query under `queryKey` holds data that was read after this call. */
+export async function reloadQueries(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+): Promise<void> {
+  // Invalidation alone does not restart a query whose first load is still in flight.
+  await queryClient.cancelQueries({queryKey});
+  await queryClient.invalidateQueries({queryKey});
 }

@@ -11,6 +11,7 @@ import {useStore} from 'zustand';
 
 import {createRequiredContext} from '@/lib/createRequiredContext';
 import type {Database, SqlReader, SqlWriter} from '@/lib/database/types';
+import {reloadQueries} from '@/lib/queryClient';
 import {parseSetting, type Setting} from '@/lib/settings/setting';
 import {saveSettings, type SettingsStore} from '@/lib/settings/settingsStore';
 
@@ -64,9 +65,7 @@ export function useDatabaseMutation<Input = void, Result = void>(
       );
       // The stored timestamps must not be later than the `now` that screens render with.
       refreshClock();
-      // Invalidation alone does not restart a query whose first load is still in flight.
-      await queryClient.cancelQueries({queryKey: getDatabaseQueryKey()});
-      await queryClient.invalidateQueries({queryKey: getDatabaseQueryKey()});
+      await reloadQueries(queryClient, getDatabaseQueryKey());
       return result;
     },
   });
