@@ -3,6 +3,7 @@ import type {TextStyle} from 'react-native';
 /** Each weight is its own family: Android does not select a loaded font by `fontWeight`. */
 export const FONTS = {
   regular: 'Inter_400Regular',
+  regularItalic: 'Inter_400Regular_Italic',
   medium: 'Inter_500Medium',
   semibold: 'Inter_600SemiBold',
   bold: 'Inter_700Bold',
@@ -10,6 +11,7 @@ export const FONTS = {
   serif: 'Lora_400Regular',
   serifItalic: 'Lora_400Regular_Italic',
   hyperlegible: 'AtkinsonHyperlegible_400Regular',
+  hyperlegibleItalic: 'AtkinsonHyperlegible_400Regular_Italic',
 } as const;
 
 export const TEXT_VARIANTS = {
