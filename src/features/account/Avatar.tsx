@@ -1,0 +1,39 @@
+import {View} from 'react-native';
+
+import {ThemedText} from '@/components/ThemedText';
+import type {Tone} from '@/styles/themes';
+import {useTheme} from '@/styles/useTheme';
+
+const TONES: Tone[] = ['primary', 'amber', 'sky', 'emerald', 'rose'];
+
+/** A person's initial, in a color that follows from it. Decorative: the name stands beside it. */
+export function Avatar({
+  displayName,
+  size = 40,
+}: {
+  displayName: string;
+  size?: number;
+}) {
+  const {colors} = useTheme();
+  const [initial = ''] = Array.from(displayName.trim().toUpperCase());
+  const tone = TONES[(initial.codePointAt(0) ?? 0) % TONES.length] ?? 'primary';
+  return (
+    <View
+      aria-hidden
+      style={{
+        width: size,
+        height: size,
+        borderRadius: size / 2,
+        alignItems: 'center',
+        justifyContent: 'center',
+        backgroundColor: colors[`${tone}Tint`],
+      }}>
+      <ThemedText
+        variant={size > 48 ? 'heading' : 'bodyStrong'}
+        color={tone}
+        allowFontScaling={false}>
+        {initial}
+      </ThemedText>
+    </View>
+  );
+}

@@ -1,0 +1,24 @@
+import {signInWithEmailAndPassword} from 'firebase/auth';
+
+import {MEMBER_SETTING} from '@/features/account/session/settings';
+
+import {createAccount, type TestAccount} from './emulator/accounts';
+import {createTestServices} from './fakes/createTestServices';
+import {renderApp, storeSetting} from './renderApp';
+
+type Options = Parameters<typeof renderApp>[0] & {account?: TestAccount};
+
+/** Like `renderApp`, on a phone where `account`, or a new account, signed in earlier. */
+export async function renderSignedIn({
+  services = createTestServices(),
+  account: existingAccount,
+  ...options
+}: Options = {}) {
+  const account = existingAccount ?? (await createAccount());
+  const {userId, email, password, profile} = account;
+  const {auth} = services.connectFirebase();
+  await signInWithEmailAndPassword(auth, email, password);
+  await storeSetting(MEMBER_SETTING, {userId, email, profile});
+  await renderApp({...options, services});
+  return {services, account};
+}
