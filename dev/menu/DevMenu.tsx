@@ -10,6 +10,7 @@ import {RADIUS, SPACING} from '@/styles/tokens';
 import {useTheme} from '@/styles/useTheme';
 
 import {DEFAULT_CONTROLS, devControls} from '../services/devControls';
+import {useSessionForTestApi} from '../services/signInTestLogin';
 import {ClockSection} from './ClockSection';
 import {ControlSections} from './ControlSections';
 import {TestLoginSection} from './TestLoginSection';
@@ -19,6 +20,7 @@ export function DevMenu({children}: PropsWithChildren) {
   const {colors} = useTheme();
   const isHidden = useStore(devControls, controls => controls.isMenuHidden);
   const [isOpen, setIsOpen] = useState(false);
+  useSessionForTestApi();
 
   if (isHidden) {
     return null;

@@ -4,17 +4,15 @@ import {Column} from '@/components/Layout';
 import {ListRow} from '@/components/ListRow';
 import {Section} from '@/components/Section';
 import {useToast} from '@/components/Toast';
-import {useServices} from '@/services/ServicesContext';
+import {useSession} from '@/features/account/useAccount';
 
 import {TEST_LOGINS, type TestLogin} from '../seed/testLogins';
-import {signInTestLogin} from '../services/signInTestLogin';
 
 export function TestLoginSection({onSignedIn}: {onSignedIn(): void}) {
-  const {connectFirebase} = useServices();
+  const session = useSession();
   const showToast = useToast();
   const {mutate: signIn} = useMutation({
-    mutationFn: ({email}: TestLogin) =>
-      signInTestLogin(connectFirebase().auth, email),
+    mutationFn: (login: TestLogin) => session.signIn(login),
     onSuccess: (_result, {displayName}) => {
       showToast({message: `Signed in as ${displayName}`});
       onSignedIn();

@@ -9,7 +9,8 @@ interface TestApi {
   setControls(controls: Partial<DevControls>): void;
   /** Runs one statement on the user's database, whatever `databaseMode` is, and returns its rows. */
   runSql(sql: string, params?: SqlParams): Promise<unknown[]>;
-  signIn(email: string): Promise<void>;
+  /** Works once the app has rendered. A test login needs no `password`. */
+  signIn(email: string, password?: string): Promise<void>;
   listNotifications(): LocalNotification[];
   tapNotification(href: string): void;
 }
@@ -20,14 +21,14 @@ declare global {
 }
 
 export function exposeTestApi(
-  {databaseFiles, connectFirebase}: Services,
+  {databaseFiles}: Services,
   pushService: RecordingPushService,
 ) {
   globalThis.horebDev = {
     setControls: controls => devControls.setState(controls),
     runSql: async (sql, params) =>
       (await databaseFiles.openUserDatabase()).getAll(sql, params),
-    signIn: email => signInTestLogin(connectFirebase().auth, email),
+    signIn: signInTestLogin,
     listNotifications: pushService.listPending,
     tapNotification: pushService.emitTap,
   };
