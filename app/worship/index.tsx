@@ -1,0 +1,1 @@
+export {WorshipScreen as default} from '@/features/worship/list/WorshipScreen';

@@ -1,0 +1,1 @@
+export {QuietPrayerScreen as default} from '@/features/worship/quiet-prayer/QuietPrayerScreen';

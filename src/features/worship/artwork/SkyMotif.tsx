@@ -1,0 +1,87 @@
+import {Circle, G, Path} from 'react-native-svg';
+
+import type {Motif} from './scenes';
+
+const RAY_ANGLES = Array.from({length: 12}, (_, index) => index * 30);
+const HALO_RADII = [16, 23, 30];
+const SMALL_STARS = [
+  [-38, -8],
+  [-27, -24],
+  [-20, 5],
+  [-6, -28],
+  [19, -19],
+  [25, 4],
+  [38, -12],
+] as const;
+
+function SmallStars() {
+  return SMALL_STARS.map(([x, y], index) => (
+    <Circle key={x} cx={x} cy={y} r={index % 2 ? 0.5 : 0.8} opacity={0.8} />
+  ));
+}
+
+/** Draws around the origin and inherits its fill. */
+export function SkyMotif({motif, color}: {motif: Motif; color: string}) {
+  switch (motif) {
+    case 'sun':
+      return <Circle r={14} />;
+    case 'rays':
+      return (
+        <G>
+          {RAY_ANGLES.map(angle => (
+            <Path
+              key={angle}
+              d="M0 0 120 -14V14Z"
+              opacity={0.16}
+              transform={`rotate(${angle})`}
+            />
+          ))}
+          <Circle r={10} />
+        </G>
+      );
+    case 'halo':
+      return (
+        <G>
+          {HALO_RADII.map(radius => (
+            <Circle key={radius} r={radius} opacity={0.16} />
+          ))}
+          <Circle r={9} />
+        </G>
+      );
+    case 'moon':
+      return (
+        <G>
+          <SmallStars />
+          <Path d="M1 -13A12 12 0 1 0 12 3A10 10 0 0 1 1 -13Z" />
+        </G>
+      );
+    case 'star':
+      return (
+        <G>
+          <SmallStars />
+          <Path d="M0 -16Q1.2 -3.2 11 -2Q1.2 -0.8 0 14Q-1.2 -0.8 -11 -2Q-1.2 -3.2 0 -16Z" />
+        </G>
+      );
+    case 'birds':
+      return (
+        <G>
+          <Circle cx={6} cy={8} r={10} />
+          <Path
+            d="M-25 -4q5 -3 8 2q3 -5 8 -4M-9 -13q4 -2 6 2q2 -4 6 -3M11 -10q3 -2 4.5 1.5q1.5 -3 4.5 -2"
+            fill="none"
+            stroke={color}
+            strokeWidth={1.3}
+            strokeLinecap="round"
+            strokeLinejoin="round"
+          />
+        </G>
+      );
+    case 'cross':
+      return (
+        <G>
+          <Circle cy={-3} r={18} opacity={0.18} />
+          <Path d="M-1.7 -15h3.4v8h7.5v3.4h-7.5V40h-3.4V-3.6h-7.5V-7h7.5Z" />
+        </G>
+      );
+  }
+}

@@ -1,0 +1,119 @@
+import {useKeepAwake} from 'expo-keep-awake';
+import {useEffect, useEffectEvent} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {Banner} from '@/components/Banner';
+import {Button} from '@/components/Button';
+import {playSuccessHaptic} from '@/components/haptics';
+import {useBackButton} from '@/components/Overlay';
+import {PassageText} from '@/features/bible/PassageText';
+import {useClockValue} from '@/services/ClockProvider';
+import {useServices} from '@/services/ServicesContext';
+
+import {usePlayer, usePlayerState} from '../playback/PlayerProvider';
+import type {Track} from '../tracks';
+import {
+  getRemainingMs,
+  pauseCountdown,
+  resumeCountdown,
+  type Countdown,
+} from './countdown';
+import {CountdownRing} from './CountdownRing';
+import {QuietPrayerFrame} from './QuietPrayerFrame';
+import {useQuietMusic} from './useQuietMusic';
+
+interface QuietPrayerTimerProps {
+  reference: string;
+  countdown: Countdown;
+  hymn: Track | null;
+  onChange(countdown: Countdown): void;
+  onEnd(): void;
+}
+
+export function QuietPrayerTimer({
+  reference,
+  countdown,
+  hymn,
+  onChange,
+  onEnd,
+}: QuietPrayerTimerProps) {
+  const {t} = useTranslation(['worship', 'common']);
+  const {clock} = useServices();
+  const player = usePlayer();
+  const isPaused = countdown.pausedAt !== null;
+  const isFinished = useClockValue(
+    ({now}) => getRemainingMs(countdown, now) === 0,
+  );
+  const isMusicUnavailable = usePlayerState(
+    ({status}) => status === 'unloaded' || status === 'failed',
+  );
+  const handleFinish = useEffectEvent(() => {
+    playSuccessHaptic();
+    onEnd();
+  });
+  useQuietMusic(hymn, countdown);
+  useBackButton(onEnd);
+
+  useEffect(() => {
+    if (isFinished) {
+      handleFinish();
+    }
+  }, [isFinished]);
+
+  return (
+    <QuietPrayerFrame
+      actions={
+        <>
+          <Button
+            label={t(isPaused ? 'quiet.resume' : 'quiet.pause')}
+            icon={isPaused ? 'play' : 'pause'}
+            variant="onHeader"
+            onPress={() =>
+              onChange(
+                (isPaused ? resumeCountdown : pauseCountdown)(
+                  countdown,
+                  clock.getNow(),
+                ),
+              )
+            }
+          />
+          <Button
+            label={t('quiet.finish')}
+            variant="onHeaderSecondary"
+            onPress={onEnd}
+          />
+        </>
+      }>
+      {!isPaused && <KeepAwake />}
+      <RunningRing countdown={countdown} />
+      <PassageText reference={reference} color="onHeader" isCentered />
+      {hymn && isMusicUnavailable && !isPaused && (
+        <Banner
+          icon="musical-notes"
+          message={t('quiet.musicFailed')}
+          action={{label: t('common:tryAgain'), onPress: () => player.resume()}}
+        />
+      )}
+    </QuietPrayerFrame>
+  );
+}
+
+function KeepAwake() {
+  useKeepAwake(undefined, {suppressDeactivateWarnings: true});
+  return null;
+}
+
+function RunningRing({countdown}: {countdown: Countdown}) {
+  const {t} = useTranslation('worship');
+  const remainingMs = useClockValue(({now}) => getRemainingMs(countdown, now));
+  return (
+    <CountdownRing
+      durationMs={countdown.durationMs}
+      remainingMs={remainingMs}
+      caption={t(
+        countdown.pausedAt === null ? 'quiet.remaining' : 'quiet.paused',
+      )}
+      size={236}
+    />
+  );
+}
