@@ -2,12 +2,15 @@ import type {PropsWithChildren} from 'react';
 
 import {AccountProvider} from '@/features/account/AccountProvider';
 import {JournalLockProvider} from '@/features/journal/lock/JournalLockProvider';
+import {PlayerProvider} from '@/features/worship/playback/PlayerProvider';
 
 /** The features' app-wide state and background work. Sheets can read these contexts. */
 export function FeatureProviders({children}: PropsWithChildren) {
   return (
     <AccountProvider>
-      <JournalLockProvider>{children}</JournalLockProvider>
+      <JournalLockProvider>
+        <PlayerProvider>{children}</PlayerProvider>
+      </JournalLockProvider>
     </AccountProvider>
   );
 }
