@@ -12,7 +12,7 @@ import {doc, setLogLevel, writeBatch} from 'firebase/firestore';
 import {EMPTY_ACCOUNT} from '../functions/src/lib/documents';
 
 /** `guest` is signed out; each other role is also its user id. */
-export const ROLES = [
+const ROLES = [
   'guest',
   'stranger',
   'owner',
