@@ -66,6 +66,8 @@ export async function runInEmulators(command: string[], host = LOOPBACK_HOST) {
         METADATA_SERVER_DETECTION: 'none',
         // In seconds. The default of 10 is too short on a busy machine.
         FUNCTIONS_DISCOVERY_TIMEOUT: '90',
+        // The emulator starts one process per concurrent call, up to 50 by default, which overloads a small machine.
+        FUNCTIONS_EMULATOR_PARALLEL: '1',
         // The CLI itself sets FIREBASE_AUTH_EMULATOR_HOST and FIRESTORE_EMULATOR_HOST.
         FUNCTIONS_EMULATOR_HOST: `${LOOPBACK_HOST}:${functions.port}`,
         EXPO_PUBLIC_AUTH_EMULATOR_PORT: String(auth.port),
