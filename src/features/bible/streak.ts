@@ -1,14 +1,9 @@
+import {countDaysBetween} from '@/lib/dates/localDate';
+
 export interface ReadingStreak {
   current: number;
   best: number;
   lastDate: string | null;
-}
-
-const DAY_MS = 24 * 60 * 60 * 1000;
-
-/** `Date.parse` reads `YYYY-MM-DD` as UTC, so neither DST nor the time zone affects the result. */
-function countDaysBetween(earlierDate: string, laterDate: string): number {
-  return (Date.parse(laterDate) - Date.parse(earlierDate)) / DAY_MS;
 }
 
 /**

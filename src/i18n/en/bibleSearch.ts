@@ -9,26 +9,30 @@ export const bibleSearch = {
     old: 'Old Testament',
     new: 'New Testament',
   },
+  results: 'Verses',
   resultCount_one: '{{count, number}} verse',
   resultCount_other: '{{count, number}} verses',
-  openPassage: 'Go to passage',
-  suggestions: {
-    title: 'Try a search',
-    words: ['fasting', 'prayer', 'hunger', 'mercy', 'wilderness', 'peace'],
-  },
+  openPassage: 'Go to {{reference}}',
+  suggestionsTitle: 'Try a search',
   tips: {
     title: 'Ways to search',
-    words: {
-      example: 'humble heart',
-      description: 'Finds verses that have every word.',
+    words: 'Finds verses that have every word.',
+    phrase: 'Quotation marks keep words together.',
+    reference: 'A reference opens the passage.',
+  },
+  // Keyed by the language of the translation, not of the interface.
+  examples: {
+    en: {
+      topics: ['fasting', 'prayer', 'hunger', 'mercy', 'wilderness', 'peace'],
+      words: 'humble heart',
+      phrase: '“bread of life”',
+      reference: 'Isaiah 58:6',
     },
-    phrase: {
-      example: '“bread of life”',
-      description: 'Quotation marks keep words together.',
-    },
-    reference: {
-      example: 'Isaiah 58:6',
-      description: 'A reference opens the passage.',
+    es: {
+      topics: ['ayuno', 'oración', 'hambre', 'misericordia', 'desierto', 'paz'],
+      words: 'humilde corazón',
+      phrase: '“pan de vida”',
+      reference: 'Isaiah 58:6',
     },
   },
   noResults: {

@@ -53,7 +53,7 @@ export const downloads = {
     translations: 'Translations',
     study: 'Study',
     audio: 'Prayers and music',
-    noAudio: 'Tracks that you download appear here.',
+    audioHint: 'Tracks that you download appear here.',
     openWorship: 'Browse Worship',
     usage: 'Downloads use {{size}} on this phone.',
     offline:

@@ -1,1 +1,77 @@
-export const readingPlans = {} as const;
+export const readingPlans = {
+  title: 'Reading plans',
+  eyebrow: 'A little each day',
+  sections: {
+    inProgress: 'In progress',
+    notStarted: 'Choose a plan',
+    finished: 'Finished',
+  },
+  dayUnit: 'days',
+  dayCount: '{{dayCount}} days',
+  day: 'Day {{day}}',
+  dayOfTotal: 'Day {{day}} of {{dayCount}}',
+  doneCount: '{{doneCount}} of {{dayCount}} days done',
+  dayRange: 'Days {{firstDay}}–{{lastDay}}',
+  earlierDays: 'Earlier days',
+  laterDays: 'Later days',
+  readDay: 'Read day {{day}}, {{reading}}',
+  chapterRead: '{{chapter}}, read',
+  upNext: 'Up next',
+  finishHint:
+    'Read each chapter to its end and the day is checked off for you.',
+  markDone: 'Mark day {{day}} as done',
+  start: 'Start this plan',
+  options: 'Plan options',
+  finished: {
+    title: 'You finished this plan',
+    message: 'Take a moment to thank God for what you have read.',
+    action: 'Find another plan',
+  },
+  restart: {
+    label: 'Start again',
+    title: 'Start again from day 1?',
+    confirm: 'Restart',
+    message: 'This clears the days you have checked. Your streak stays.',
+  },
+  stop: {
+    label: 'Stop this plan',
+    title: 'Stop this plan?',
+    confirm: 'Stop',
+    message:
+      'This clears the days you have checked. Your streak stays, and you can begin again at any time.',
+  },
+  homeEyebrow: '{{title}} · Day {{day}}',
+  dailyVerse: {
+    title: 'Today’s verse',
+    open: 'Open {{reference}}',
+    share: 'Share today’s verse',
+    shareText: '{{text}}\n\n{{reference}} ({{abbreviation}})',
+    shareFailed: 'The verse could not be shared. Please try again.',
+  },
+  streak: {
+    title: 'Bible streak',
+    pill_one: 'Bible streak, {{count, number}} day',
+    pill_other: 'Bible streak, {{count, number}} days',
+    unit_one: 'day in a row',
+    unit_other: 'days in a row',
+    best: 'best streak',
+    dayTotal: 'reading days',
+    chapterTotal: 'chapters read',
+    chapterCount_one: '{{count}} chapter read',
+    chapterCount_other: '{{count}} chapters read',
+    readToday: {
+      title: 'You have read today',
+      message: 'Come back tomorrow for another chapter.',
+    },
+    notReadToday: {
+      title: 'Read a chapter today',
+      message: 'One chapter keeps your streak going.',
+    },
+    noStreak: {
+      title: 'Today is a good day to begin',
+      message: 'One chapter starts a streak.',
+    },
+    openBible: 'Open the Bible',
+    rule: 'A chapter counts once you have spent 30 seconds in it and reached its end.',
+  },
+} as const;

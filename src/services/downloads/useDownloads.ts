@@ -7,6 +7,7 @@ import {
 import {useStore} from 'zustand';
 
 import type {SqlReader} from '@/lib/database/types';
+import {reloadQueries} from '@/lib/queryClient';
 import type {MediaItem} from '@contracts/mediaCatalog';
 
 import {useServices} from '../ServicesContext';
@@ -28,12 +29,6 @@ export function getMediaQueryKey(...parts: unknown[]): QueryKey {
 }
 
 const CATALOG_QUERY_KEY = getMediaQueryKey('catalog');
-
-async function reloadQueries(queryClient: QueryClient, queryKey: QueryKey) {
-  // Invalidation alone does not restart a query whose first load is still in flight.
-  await queryClient.cancelQueries({queryKey});
-  await queryClient.invalidateQueries({queryKey});
-}
 
 function getDownloadManager(queryClient: QueryClient, services: Services) {
   const manager =

@@ -1,0 +1,1 @@
+export {ReadingPlanScreen as default} from '@/features/reading-plans/ReadingPlanScreen';

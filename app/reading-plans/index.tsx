@@ -1,0 +1,1 @@
+export {ReadingPlansScreen as default} from '@/features/reading-plans/ReadingPlansScreen';

@@ -1,0 +1,34 @@
+import {PressableCard} from '@/components/Card';
+import {openPassage} from '@/components/openPassage';
+import {TextSpan, ThemedText} from '@/components/ThemedText';
+import {formatReference} from '@/lib/scripture/passage';
+import {createThemedStyles} from '@/styles/useTheme';
+
+import type {SearchResult} from '../text/search';
+
+export function SearchResultCard({result}: {result: SearchResult}) {
+  const styles = useStyles();
+  const {book, chapter, verse, segments} = result;
+  const osis = `${book}.${chapter}.${verse}`;
+  const reference = formatReference(osis);
+  return (
+    <PressableCard
+      label={`${reference}, ${segments.map(({text}) => text).join('')}`}
+      onPress={() => openPassage(osis)}>
+      <ThemedText variant="label" color="primary">
+        {reference}
+      </ThemedText>
+      <ThemedText variant="prose">
+        {segments.map(({text, isMatch}, index) => (
+          <TextSpan key={index} style={isMatch && styles.match}>
+            {text}
+          </TextSpan>
+        ))}
+      </ThemedText>
+    </PressableCard>
+  );
+}
+
+const useStyles = createThemedStyles(({colors}) => ({
+  match: {color: colors.amber, backgroundColor: colors.amberTint},
+}));

@@ -1,0 +1,199 @@
+import type {FlashListRef} from '@shopify/flash-list';
+import {useEffect, useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useDebounce} from 'use-debounce';
+
+import {Banner} from '@/components/Banner';
+import {Button} from '@/components/Button';
+import {PressableCard} from '@/components/Card';
+import {ChipGroup} from '@/components/Chip';
+import {EmptyContent} from '@/components/EmptyContent';
+import {Icon, IconTile} from '@/components/Icon';
+import {Column, Row} from '@/components/Layout';
+import {openPassage} from '@/components/openPassage';
+import {ListScreen} from '@/components/Screen';
+import {ScreenHeader} from '@/components/ScreenHeader';
+import {SearchField} from '@/components/SearchField';
+import {SectionLabel} from '@/components/Section';
+import {CardSkeleton} from '@/components/Skeleton';
+import {ThemedText} from '@/components/ThemedText';
+import type {Testament} from '@/lib/scripture/books';
+import {formatReference} from '@/lib/scripture/passage';
+
+import {PassageText} from '../PassageText';
+import {findReferenceError, parseOsisReference} from '../reference';
+import type {SearchResult} from '../text/search';
+import {BibleContent} from '../translations/BibleContent';
+import {TranslationPickerSheet} from '../translations/TranslationPickerSheet';
+import {useChosenTranslation} from '../translations/useTranslations';
+import {formatReferenceError} from './formatReferenceError';
+import {SearchResultCard} from './SearchResultCard';
+import {SearchSuggestions} from './SearchSuggestions';
+import {useVerseSearch} from './useVerseSearch';
+
+const DEBOUNCE_MS = 200;
+const TESTAMENTS = [null, 'old', 'new'] as const;
+
+/** Returns why `text` is refused, unless it reads as ordinary words, such as "mercy" or "Job". */
+function getReferenceMessage(text: string): string | null {
+  const error = text === '' ? null : findReferenceError(text);
+  const isMeantAsReference =
+    error !== null &&
+    error.reason !== 'notReference' &&
+    /\d/.test(text.slice(1));
+  return isMeantAsReference ? formatReferenceError(error) : null;
+}
+
+export function SearchScreen() {
+  const {t} = useTranslation('bibleSearch');
+  const [typedText, setTypedText] = useState('');
+  const [testament, setTestament] = useState<Testament | null>(null);
+  const [text] = useDebounce(typedText.trim(), DEBOUNCE_MS);
+  const {translationId, translation} = useChosenTranslation();
+  const {firstPageQuery, results, resultCount, isSettled, loadNextPage} =
+    useVerseSearch(translationId, {text, testament});
+  const reference = text === '' ? null : parseOsisReference(text);
+  const referenceMessage = getReferenceMessage(text);
+  const isReference = reference !== null || referenceMessage !== null;
+
+  const listRef = useRef<FlashListRef<SearchResult>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({offset: 0, animated: false});
+  }, [text, testament, translationId]);
+
+  function openTypedReference() {
+    const typedReference = parseOsisReference(typedText);
+    if (typedReference) {
+      openPassage(typedReference);
+    }
+  }
+
+  function renderEmptyList() {
+    if (text === '') {
+      return (
+        <SearchSuggestions
+          language={translation?.language}
+          onChoose={setTypedText}
+        />
+      );
+    }
+    if (isReference) {
+      return null;
+    }
+    if (!isSettled) {
+      return <CardSkeleton />;
+    }
+    return (
+      <EmptyContent
+        icon="search"
+        title={t('noResults.title')}
+        message={t('noResults.message')}>
+        {testament && (
+          <Button
+            label={t('noResults.searchAll')}
+            onPress={() => setTestament(null)}
+          />
+        )}
+      </EmptyContent>
+    );
+  }
+
+  return (
+    <ListScreen
+      header={
+        <ScreenHeader
+          title={t('title')}
+          hasBackButton
+          actions={<TranslationButton />}>
+          <SearchField
+            label={t('fieldLabel')}
+            placeholder={t('placeholder')}
+            value={typedText}
+            onChangeText={setTypedText}
+            onSubmitEditing={openTypedReference}
+            autoFocus
+          />
+        </ScreenHeader>
+      }
+      data={results}
+      keyExtractor={({book, chapter, verse}) => `${book}.${chapter}.${verse}`}
+      renderItem={({item}) => <SearchResultCard result={item} />}
+      onEndReached={loadNextPage}
+      ListHeaderComponent={
+        text === '' ? null : (
+          <Column gap="md">
+            {reference && <PassageCard reference={reference} />}
+            {referenceMessage && (
+              <Banner icon="information-circle" message={referenceMessage} />
+            )}
+            {!isReference && (
+              <ChipGroup
+                label={t('testament.label')}
+                options={TESTAMENTS.map(value => ({
+                  value,
+                  label: t(`testament.${value ?? 'all'}`),
+                }))}
+                value={testament}
+                onChange={setTestament}
+                isScrollable
+              />
+            )}
+            {results.length > 0 && (
+              <SectionLabel>
+                {resultCount === undefined
+                  ? t('results')
+                  : t('resultCount', {count: resultCount})}
+              </SectionLabel>
+            )}
+          </Column>
+        )
+      }
+      ListEmptyComponent={
+        <BibleContent itemId={translationId} query={firstPageQuery}>
+          {renderEmptyList}
+        </BibleContent>
+      }
+    />
+  );
+}
+
+function TranslationButton() {
+  const {t} = useTranslation('bibleSearch');
+  const {translation} = useChosenTranslation();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  if (!translation) {
+    return null;
+  }
+  const {abbreviation} = translation;
+  return (
+    <>
+      <Button
+        label={abbreviation}
+        accessibleLabel={t('changeTranslation', {abbreviation})}
+        variant="onHeaderSecondary"
+        isCompact
+        onPress={() => setIsPickerOpen(true)}
+      />
+      {isPickerOpen && (
+        <TranslationPickerSheet onClose={() => setIsPickerOpen(false)} />
+      )}
+    </>
+  );
+}
+
+function PassageCard({reference}: {reference: string}) {
+  const {t} = useTranslation('bibleSearch');
+  const label = t('openPassage', {reference: formatReference(reference)});
+  return (
+    <PressableCard label={label} onPress={() => openPassage(reference)}>
+      <Row gap="md">
+        <IconTile name="book" />
+        <Column isFlexible>
+          <ThemedText variant="bodyStrong">{label}</ThemedText>
+        </Column>
+        <Icon name="chevron-forward" size={18} color="textTertiary" />
+      </Row>
+      <PassageText reference={reference} variant="prose" numberOfLines={4} />
+    </PressableCard>
+  );
+}
