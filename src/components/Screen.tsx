@@ -1,6 +1,16 @@
-import {FlashList, type FlashListProps} from '@shopify/flash-list';
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
 import {BottomTabBarHeightContext} from 'expo-router/js-tabs';
-import {use, useState, type PropsWithChildren, type ReactNode} from 'react';
+import {
+  use,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
@@ -94,7 +104,7 @@ export function ListScreen<Item>({
   header,
   footer,
   ...listProps
-}: FrameProps & FlashListProps<Item>) {
+}: FrameProps & FlashListProps<Item> & {ref?: Ref<FlashListRef<Item>>}) {
   const styles = useStyles();
   const contentPadding = useContentPadding(footer);
   return (

@@ -1,10 +1,19 @@
+import {router} from 'expo-router';
 import {useTranslation} from 'react-i18next';
 
+import {IconButton} from '@/components/Button';
+import {RowGroup} from '@/components/Card';
 import {Screen} from '@/components/Screen';
 import {ScreenHeader} from '@/components/ScreenHeader';
+import {DailyVerseCard} from '@/features/bible/daily-verse/DailyVerseCard';
+import {StreakPill} from '@/features/bible/habit/StreakPill';
+import {DailyPromptRow} from '@/features/journal/DailyPromptRow';
+import {ReadingPlanRow} from '@/features/reading-plans/ReadingPlanRow';
 import {formatLocalDate} from '@/lib/dates/format';
 import {toLocalTime, type LocalTime} from '@/lib/dates/localDate';
 import {useClockValue, useToday} from '@/services/ClockProvider';
+
+import {HomeShortcuts} from './HomeShortcuts';
 
 function getDayPeriod(time: LocalTime) {
   if (time >= '04:00' && time < '12:00') {
@@ -28,8 +37,25 @@ export function HomeScreen() {
           title={t(`greeting.${dayPeriod}`)}
           titleStyle="compact"
           mountainHeight={100}
+          actions={
+            <>
+              <StreakPill />
+              <IconButton
+                label={t('settings')}
+                icon="settings-outline"
+                variant="header"
+                onPress={() => router.push('/settings')}
+              />
+            </>
+          }
         />
-      }
-    />
+      }>
+      <DailyVerseCard />
+      <ReadingPlanRow />
+      <RowGroup>
+        <DailyPromptRow />
+      </RowGroup>
+      <HomeShortcuts />
+    </Screen>
   );
 }

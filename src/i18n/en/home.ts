@@ -4,4 +4,6 @@ export const home = {
     afternoon: 'Good afternoon',
     evening: 'Good evening',
   },
+  settings: 'Settings',
+  shortcuts: {worship: 'Worship', learn: 'Learn', history: 'History'},
 } as const;
