@@ -32,7 +32,7 @@ export const account = {
     hidePassword: 'Hide password',
     displayName: 'Display name',
     displayNameHint: 'Other people see this, so a first name is enough.',
-    displayNameTooShort: 'Use at least {{min}} characters.',
+    displayNameLength: 'Use {{min}} to {{max}} characters.',
     displayNameBlocked:
       'Please choose another name. It can’t contain a link or offensive words.',
   },
@@ -42,13 +42,12 @@ export const account = {
     clear: 'Don’t show a country',
     subtitle: 'Optional. Leave it out if fasting openly could put you at risk.',
     search: 'Search countries',
-    searchHint: 'Type to find any other country.',
     noMatch: 'No country matches “{{query}}”. Check the spelling.',
   },
   sharing: {
     title: 'Share my fasts',
     subtitle: 'Appear in the community feed while you fast.',
-    previewTitle: 'What other members see',
+    previewTitle: 'Example of what other members see',
     previewName: 'Your name',
     offMessage:
       'You won’t appear in the feed. You can still pray for others and join groups.',
@@ -64,7 +63,6 @@ export const account = {
     done: 'Signed in as {{displayName}}',
   },
   signUp: {
-    title: 'Create an account',
     eyebrow: 'Join the community',
     signInSection: 'Only for signing in',
     profileSection: 'Your public profile',
@@ -133,6 +131,7 @@ export const account = {
     blockedCount_other: '{{count, number}} people',
     noneBlocked: 'No one',
     guidelines: 'Community guidelines',
+    changeName: 'Change your name',
     nameSaved: 'Display name saved',
     nameQueued: 'Your new name will be sent when you’re back online.',
   },
@@ -163,7 +162,8 @@ export const account = {
     removedMessage:
       'Your profile, posts, prayers for others and group memberships. A group you lead passes to its earliest member.',
     keptTitle: 'Stays on this phone',
-    keptMessage: 'Your fasts, journal, bookmarks and reading history.',
+    keptMessage:
+      'Your fasts, journal, bookmarks and reading history. Tap to erase them too.',
     wipe: 'Erase this phone’s data too',
     passwordHint: 'Enter the password of {{email}} to confirm it’s you.',
     wrongPassword: 'That password isn’t right.',
@@ -172,6 +172,7 @@ export const account = {
     busy: 'Deleting…',
     confirmTitle: 'Delete your account?',
     confirmMessage: 'This can’t be undone.',
+    confirm: 'Delete for good',
     doneTitle: 'Your account is deleted',
     doneMessage:
       'Your fasts and journal are still on this phone, and you can keep using Horeb as a guest.',
