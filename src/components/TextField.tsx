@@ -1,4 +1,4 @@
-import {useState, type ReactNode} from 'react';
+import {useState, type ReactNode, type Ref} from 'react';
 import {
   useController,
   type Control,
@@ -6,7 +6,7 @@ import {
   type FieldValues,
 } from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {View, type TextInputProps} from 'react-native';
+import {View, type TextInput, type TextInputProps} from 'react-native';
 
 import {countCodePoints} from '@contracts/text';
 
@@ -23,6 +23,8 @@ interface TextFieldProps extends TextInputProps {
   hint?: string;
   error?: string;
   trailing?: ReactNode;
+  /** Lets a form move the focus: to the next field, or to the first invalid one. */
+  ref?: Ref<TextInput>;
 }
 
 export function TextField({
@@ -120,13 +122,17 @@ export function FormTextField<Values extends FieldValues, Output>({
   error,
   ...fieldProps
 }: FormTextFieldProps<Values, Output>) {
-  const {field, fieldState} = useController({control, name});
+  const {
+    field: {ref, value, onChange, onBlur},
+    fieldState,
+  } = useController({control, name});
   return (
     <TextField
       {...fieldProps}
-      value={field.value}
-      onChangeText={field.onChange}
-      onBlur={field.onBlur}
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      onBlur={onBlur}
       error={error ?? fieldState.error?.message}
     />
   );
