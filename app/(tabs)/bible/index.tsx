@@ -1,1 +1,1 @@
-export {NotFoundScreen as default} from '@/components/NotFoundScreen';
+export {BibleScreen as default} from '@/features/bible/books/BibleScreen';

@@ -19,7 +19,6 @@ CREATE TABLE highlights (
   updatedAt INTEGER NOT NULL,
   PRIMARY KEY (book, chapter, verse)
 ) STRICT;
-CREATE INDEX highlightsByCreatedAt ON highlights (createdAt);
 
 CREATE TABLE bookmarks (
   id TEXT PRIMARY KEY NOT NULL,
@@ -28,6 +27,7 @@ CREATE TABLE bookmarks (
   createdAt INTEGER NOT NULL,
   updatedAt INTEGER NOT NULL
 ) STRICT;
+CREATE INDEX bookmarksByReference ON bookmarks (reference);
 
 CREATE TABLE readingPlanProgress (
   planId TEXT PRIMARY KEY NOT NULL,

@@ -1,0 +1,1 @@
+export {PassageScreen as default} from '@/features/bible/reader/ReaderScreen';

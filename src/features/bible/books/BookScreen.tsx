@@ -1,0 +1,54 @@
+import {useLocalSearchParams} from 'expo-router';
+import {useTranslation} from 'react-i18next';
+
+import {Column} from '@/components/Layout';
+import {NotFoundScreen} from '@/components/NotFoundScreen';
+import {ProgressBar} from '@/components/ProgressBar';
+import {Screen} from '@/components/Screen';
+import {ScreenHeader} from '@/components/ScreenHeader';
+import {ThemedText} from '@/components/ThemedText';
+import {getBook, isBookId, type BookId} from '@/lib/scripture/books';
+import {useSetting} from '@/services/storage';
+
+import {useReadChapters} from '../habit/useChapterReads';
+import {
+  READING_POSITION_SETTING,
+  resumeReading,
+} from '../reader/readingPosition';
+import {ChapterPicker} from './ChapterPicker';
+
+function BookContent({book}: {book: BookId}) {
+  const {t} = useTranslation('bible');
+  const [position] = useSetting(READING_POSITION_SETTING);
+  const {name, section, chapterCount} = getBook(book);
+  const readCount = useReadChapters(book).data?.length ?? 0;
+  const progressLabel = t('books.readCount', {readCount, chapterCount});
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          eyebrow={t(`books.sections.${section}`)}
+          title={name}
+          hasBackButton>
+          <Column gap="sm">
+            <ProgressBar
+              label={progressLabel}
+              fraction={readCount / chapterCount}
+              color="ringProgress"
+              trackColor="headerControl"
+            />
+            <ThemedText aria-hidden variant="caption" color="onHeaderSecondary">
+              {progressLabel}
+            </ThemedText>
+          </Column>
+        </ScreenHeader>
+      }>
+      <ChapterPicker book={book} position={position} onChoose={resumeReading} />
+    </Screen>
+  );
+}
+
+export function BookScreen() {
+  const book = String(useLocalSearchParams().book);
+  return isBookId(book) ? <BookContent book={book} /> : <NotFoundScreen />;
+}

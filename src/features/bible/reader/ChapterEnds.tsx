@@ -1,0 +1,101 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {Button} from '@/components/Button';
+import {Icon} from '@/components/Icon';
+import {Column, Row} from '@/components/Layout';
+import {ThemedText} from '@/components/ThemedText';
+import {
+  getBook,
+  getNextChapter,
+  getPreviousChapter,
+  type ChapterReference,
+} from '@/lib/scripture/books';
+import {SPACING} from '@/styles/tokens';
+import {FONTS} from '@/styles/typography';
+import {useTheme} from '@/styles/useTheme';
+
+import {useReadChapters} from '../habit/useChapterReads';
+import {formatChapter} from '../text/verseRanges';
+
+export function ChapterTitle({chapter}: {chapter: ChapterReference}) {
+  return (
+    <View
+      accessible
+      role="heading"
+      aria-label={formatChapter(chapter)}
+      style={styles.title}>
+      <ThemedText variant="overline" color="textTertiary" isCentered>
+        {getBook(chapter.book).name}
+      </ThemedText>
+      <ThemedText variant="display" isCentered style={styles.chapterNumber}>
+        {chapter.chapter}
+      </ThemedText>
+    </View>
+  );
+}
+
+interface ChapterFooterProps {
+  chapter: ChapterReference;
+  onOpenChapter(chapter: ChapterReference): void;
+}
+
+export function ChapterFooter({chapter, onOpenChapter}: ChapterFooterProps) {
+  const {t} = useTranslation('bible');
+  const {colors} = useTheme();
+  const isRead = useReadChapters(chapter.book).data?.includes(chapter.chapter);
+  const previousChapter = getPreviousChapter(chapter);
+  const nextChapter = getNextChapter(chapter);
+  const ruleStyle = [styles.rule, {backgroundColor: colors.border}];
+  return (
+    <Column gap="xl" style={styles.footer}>
+      <Row gap="sm" style={styles.ruleRow}>
+        <View style={ruleStyle} />
+        {isRead && (
+          <>
+            <Icon name="checkmark-circle" size={18} color="emerald" />
+            <ThemedText variant="label" color="textSecondary">
+              {t('reader.read')}
+            </ThemedText>
+            <View style={ruleStyle} />
+          </>
+        )}
+      </Row>
+      <Row gap="md" align="stretch" isWrapping>
+        {previousChapter && (
+          <Button
+            label={formatChapter(previousChapter)}
+            accessibleLabel={t('reader.previousChapter', {
+              chapter: formatChapter(previousChapter),
+            })}
+            icon="arrow-back"
+            variant="ghost"
+            onPress={() => onOpenChapter(previousChapter)}
+            style={styles.button}
+          />
+        )}
+        {nextChapter && (
+          <Button
+            label={formatChapter(nextChapter)}
+            accessibleLabel={t('reader.nextChapter', {
+              chapter: formatChapter(nextChapter),
+            })}
+            icon="arrow-forward"
+            variant="tinted"
+            onPress={() => onOpenChapter(nextChapter)}
+            style={styles.button}
+          />
+        )}
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: {paddingTop: SPACING.xxl, paddingBottom: SPACING.md},
+  chapterNumber: {fontFamily: FONTS.serif, fontSize: 48, lineHeight: 60},
+  footer: {padding: SPACING.xxl},
+  ruleRow: {minHeight: 20},
+  rule: {flex: 1, height: 1},
+  button: {flexGrow: 1, maxWidth: '100%'},
+});
