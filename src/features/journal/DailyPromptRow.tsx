@@ -1,10 +1,11 @@
-import {router} from 'expo-router';
 import {useTranslation} from 'react-i18next';
 
 import {ListRow} from '@/components/ListRow';
 import {getPromptForDay, type Prompt} from '@/content/prompts';
 import {getDayOfYear} from '@/lib/dates/localDate';
 import {useToday} from '@/services/ClockProvider';
+
+import {openNewEntry} from './navigation';
 
 export function useDailyPrompt(): Prompt {
   return getPromptForDay(getDayOfYear(useToday()));
@@ -19,9 +20,7 @@ export function DailyPromptRow() {
       icon="create"
       eyebrow={t('dailyPrompt')}
       title={prompt.text}
-      onPress={() =>
-        router.push({pathname: '/entry/new', params: {promptId: prompt.id}})
-      }
+      onPress={() => openNewEntry({promptId: prompt.id})}
     />
   );
 }

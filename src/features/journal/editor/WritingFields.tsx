@@ -1,0 +1,113 @@
+import {useController, useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+
+import {FieldError} from '@/components/FieldError';
+import {Column} from '@/components/Layout';
+import {ThemedText} from '@/components/ThemedText';
+import {useFieldInput} from '@/components/useFieldInput';
+import {CONTENT_COLUMN, SCREEN_PADDING, SPACING} from '@/styles/tokens';
+import {TEXT_VARIANTS} from '@/styles/typography';
+import {createThemedStyles} from '@/styles/useTheme';
+import {countCodePoints} from '@contracts/text';
+
+import {MAX_BODY_LENGTH, MAX_TITLE_LENGTH} from '../data/entry';
+import {TEXT_REQUIRED, type EditorControl} from './editorForm';
+
+const COUNTER_THRESHOLD = 0.9;
+
+/** Shows a counter near `maxLength`, and an error beyond it. The inputs never cut text. */
+function LengthNotice({text, maxLength}: {text: string; maxLength: number}) {
+  const {t} = useTranslation();
+  const length = countCodePoints(text.trim().normalize('NFC'));
+  if (length > maxLength) {
+    return (
+      <FieldError
+        message={t('field.tooLong', {count: length - maxLength, maxLength})}
+      />
+    );
+  }
+  return (
+    length >= maxLength * COUNTER_THRESHOLD && (
+      <ThemedText
+        variant="caption"
+        color="textTertiary"
+        isTabular
+        style={{textAlign: 'right'}}>
+        {t('field.counter', {length, maxLength})}
+      </ThemedText>
+    )
+  );
+}
+
+interface WritingFieldsProps {
+  control: EditorControl;
+  isAutoFocused: boolean;
+}
+
+/** The body fills the space above the keyboard and scrolls itself, so the platform keeps the caret in view. */
+export function WritingFields({control, isAutoFocused}: WritingFieldsProps) {
+  const {t} = useTranslation('journal');
+  const styles = useStyles();
+  const {Input, sharedProps} = useFieldInput();
+  const type = useWatch({control, name: 'type'});
+  const {field: title} = useController({
+    control,
+    name: 'title',
+    rules: {deps: 'body'},
+  });
+  const {field: body, fieldState: bodyState} = useController({
+    control,
+    name: 'body',
+  });
+  return (
+    <Column style={styles.fields}>
+      <Input
+        {...sharedProps}
+        aria-label={t('editor.titleField')}
+        placeholder={t('editor.titleField')}
+        maxFontSizeMultiplier={1.4}
+        enterKeyHint="done"
+        value={title.value}
+        onChangeText={title.onChange}
+        style={[styles.input, styles.title]}
+      />
+      <LengthNotice text={title.value} maxLength={MAX_TITLE_LENGTH} />
+      <Input
+        {...sharedProps}
+        aria-label={t('editor.bodyField')}
+        placeholder={t(`editor.placeholders.${type}`)}
+        multiline
+        autoFocus={isAutoFocused}
+        value={body.value}
+        onChangeText={body.onChange}
+        style={[styles.input, styles.body]}
+      />
+      <LengthNotice text={body.value} maxLength={MAX_BODY_LENGTH} />
+      {bodyState.error?.message === TEXT_REQUIRED && (
+        <FieldError message={t('editor.textRequired')} />
+      )}
+    </Column>
+  );
+}
+
+const useStyles = createThemedStyles(({colors}) => ({
+  fields: {
+    ...CONTENT_COLUMN,
+    flex: 1,
+    minHeight: 140,
+    paddingHorizontal: SCREEN_PADDING,
+  },
+  input: {
+    padding: 0,
+    color: colors.text,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  title: {...TEXT_VARIANTS.heading, lineHeight: undefined, minHeight: 48},
+  body: {
+    ...TEXT_VARIANTS.scripture,
+    flex: 1,
+    paddingTop: SPACING.xs,
+    textAlignVertical: 'top',
+  },
+}));

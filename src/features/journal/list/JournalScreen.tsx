@@ -1,0 +1,134 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useDebounce} from 'use-debounce';
+
+import {IconButton} from '@/components/Button';
+import {LoadError, QueryContent} from '@/components/QueryContent';
+import {ListScreen} from '@/components/Screen';
+import {ScreenHeader} from '@/components/ScreenHeader';
+import {SectionLabel} from '@/components/Section';
+import {formatLocalDate} from '@/lib/dates/format';
+import {useTimeZone, useToday} from '@/services/ClockProvider';
+
+import type {EntryFilter} from '../data/entryRepository';
+import {useDrafts, useEntryPages} from '../data/useJournal';
+import {useJournalLock} from '../lock/JournalLockProvider';
+import {LockedScreen} from '../lock/LockedScreen';
+import {openNewEntry} from '../navigation';
+import {DraftCard, EntryCard} from './EntryCard';
+import {JournalEmpty} from './JournalEmpty';
+import {JournalFilters} from './JournalFilters';
+import {buildListItems, type ListItem} from './listItems';
+
+const NO_FILTER: Required<EntryFilter> = {
+  searchText: '',
+  type: null,
+  fastId: null,
+};
+const SEARCH_DEBOUNCE_MS = 150;
+
+export function JournalScreen() {
+  const {t} = useTranslation('journal');
+  const {isLocked} = useJournalLock();
+  const timeZone = useTimeZone();
+  const currentYear = useToday().slice(0, 4);
+  const [inputFilter, setInputFilter] = useState(NO_FILTER);
+  const [searchText] = useDebounce(
+    inputFilter.searchText.trim(),
+    SEARCH_DEBOUNCE_MS,
+  );
+  const filter = {...inputFilter, searchText};
+  const entriesQuery = useEntryPages(filter);
+  const {data: drafts = []} = useDrafts();
+
+  if (isLocked) {
+    return <LockedScreen isTab />;
+  }
+
+  const {
+    data: entries,
+    hasNextPage,
+    isFetching,
+    isFetchNextPageError,
+    isPlaceholderData,
+    fetchNextPage,
+  } = entriesQuery;
+  const isFiltered = [inputFilter.searchText, ...Object.values(filter)].some(
+    Boolean,
+  );
+  const items = entries
+    ? buildListItems(isFiltered ? [] : drafts, entries, timeZone)
+    : [];
+  const isJournalEmpty =
+    entries?.length === 0 && !isFiltered && !isPlaceholderData;
+
+  function renderItem({item}: {item: ListItem}) {
+    switch (item.kind) {
+      case 'draft':
+        return <DraftCard draft={item.draft} />;
+      case 'entry':
+        return <EntryCard entry={item.entry} searchText={searchText} />;
+      case 'month':
+        return (
+          <SectionLabel>
+            {formatLocalDate(
+              item.monthStart,
+              item.monthStart.startsWith(currentYear) ? 'month' : 'monthYear',
+            )}
+          </SectionLabel>
+        );
+    }
+  }
+
+  return (
+    <ListScreen
+      header={
+        <ScreenHeader
+          title={t('title')}
+          eyebrow={t('eyebrow')}
+          icon="create"
+          actions={
+            <IconButton
+              label={t('newEntry')}
+              icon="add"
+              variant="header"
+              onPress={() => openNewEntry()}
+            />
+          }
+        />
+      }
+      data={items}
+      keyExtractor={item => item.key}
+      getItemType={item => item.kind}
+      renderItem={renderItem}
+      onEndReached={() => {
+        if (hasNextPage && !isFetching) {
+          void fetchNextPage();
+        }
+      }}
+      ListHeaderComponent={
+        isJournalEmpty ? null : (
+          <JournalFilters
+            filter={inputFilter}
+            onChange={changes => setInputFilter({...inputFilter, ...changes})}
+          />
+        )
+      }
+      ListEmptyComponent={
+        <QueryContent query={entriesQuery}>
+          {() =>
+            !isPlaceholderData && (
+              <JournalEmpty
+                filter={filter}
+                onClearFilter={() => setInputFilter(NO_FILTER)}
+              />
+            )
+          }
+        </QueryContent>
+      }
+      ListFooterComponent={
+        isFetchNextPageError ? <LoadError onRetry={fetchNextPage} /> : null
+      }
+    />
+  );
+}

@@ -1,0 +1,37 @@
+import {
+  getMonthStart,
+  toLocalDate,
+  toTimestamp,
+  type LocalDate,
+} from '@/lib/dates/localDate';
+
+import type {JournalDraft, JournalEntry} from '../data/entry';
+
+export type ListItem =
+  | {kind: 'draft'; key: string; draft: JournalDraft}
+  | {kind: 'month'; key: string; monthStart: LocalDate}
+  | {kind: 'entry'; key: string; entry: JournalEntry};
+
+/** Returns `drafts`, then `entries` (newest first) with a heading before each local month. */
+export function buildListItems(
+  drafts: readonly JournalDraft[],
+  entries: readonly JournalEntry[],
+  timeZone: string,
+): ListItem[] {
+  const items = drafts.map((draft): ListItem => ({
+    kind: 'draft',
+    key: `draft:${draft.id}`,
+    draft,
+  }));
+  // Zone conversions are slow on a phone, so they run per month, not per entry.
+  let monthStartAt = Infinity;
+  for (const entry of entries) {
+    if (entry.createdAt < monthStartAt) {
+      const monthStart = getMonthStart(toLocalDate(entry.createdAt, timeZone));
+      monthStartAt = toTimestamp(monthStart, '00:00', timeZone);
+      items.push({kind: 'month', key: `month:${monthStart}`, monthStart});
+    }
+    items.push({kind: 'entry', key: `entry:${entry.id}`, entry});
+  }
+  return items;
+}
