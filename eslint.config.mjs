@@ -86,6 +86,7 @@ export default defineConfig(
   globalIgnores([
     '**/{.cache,.expo,dist}/',
     '{android,ios,screenshots,test-results}/',
+    'dev/public/',
     'functions/lib/',
   ]),
   js.configs.recommended,
@@ -139,7 +140,7 @@ export default defineConfig(
       '@typescript-eslint/no-floating-promises': 'error',
       '@typescript-eslint/no-misused-promises': [
         'error',
-        {checksVoidReturn: {attributes: false}},
+        {checksVoidReturn: {attributes: false, properties: false}},
       ],
       '@typescript-eslint/only-throw-error': 'error',
       '@typescript-eslint/switch-exhaustiveness-check': [
