@@ -4,7 +4,7 @@ import {MEMBER_SETTING} from '@/features/account/session/settings';
 
 import {createAccount, type TestAccount} from './emulator/accounts';
 import {createTestServices} from './fakes/createTestServices';
-import {renderApp, storeSetting} from './renderApp';
+import {fillField, pressControl, renderApp, storeSetting} from './renderApp';
 
 type Options = Parameters<typeof renderApp>[0] & {account?: TestAccount};
 
@@ -21,4 +21,17 @@ export async function renderSignedIn({
   await storeSetting(MEMBER_SETTING, {userId, email, profile});
   await renderApp({...options, services});
   return {services, account};
+}
+
+/** Fills in and submits the open sign-in screen. */
+export async function submitSignIn({
+  email,
+  password,
+}: {
+  email: string;
+  password: string;
+}) {
+  await fillField('Email', email);
+  await fillField('Password', password);
+  await pressControl('Sign in');
 }

@@ -10,11 +10,11 @@ export const account = {
       'A free account opens the community. Everything else in Horeb works without one.',
     feed: {
       title: 'Pray for one another',
-      message: 'See who is fasting around the world right now.',
+      message: 'See who is fasting right now, in your country and around the world.',
     },
     groups: {
       title: 'Fast with your church',
-      message: 'Share one plan, and join with a six-character code.',
+      message: 'Join a group with a short code and follow one plan together.',
     },
     privacy: {
       title: 'Your journal stays yours',
@@ -55,7 +55,6 @@ export const account = {
   signIn: {
     title: 'Sign in',
     eyebrow: 'Welcome back',
-    intro: 'Pray with people around the world, and fast with your church.',
     busy: 'Signing in…',
     forgotPassword: 'Forgot your password?',
     newHere: 'New to Horeb?',

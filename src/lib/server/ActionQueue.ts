@@ -22,7 +22,7 @@ interface EnqueueOptions {
 }
 
 /** `pending` means that the action stays queued, or that a newer one replaced it. */
-export type SubmitResult<Type extends ActionType> =
+type SubmitResult<Type extends ActionType> =
   ActionResult<Type> | {status: 'pending'};
 
 type Send = (action: Action) => Promise<ActionResponse<ActionType>>;

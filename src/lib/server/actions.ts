@@ -24,7 +24,7 @@ const REQUEST_SCHEMAS = {
 export type ActionType = keyof typeof REQUEST_SCHEMAS;
 type WriteType = 'pray' | 'report' | 'updateProfile';
 
-export type ActionRequest<Type extends ActionType> = z.infer<
+type ActionRequest<Type extends ActionType> = z.infer<
   (typeof REQUEST_SCHEMAS)[Type]
 >;
 export type ActionResponse<Type extends ActionType> = Type extends WriteType

@@ -9,7 +9,7 @@ interface CacheAddress {
   cacheKey: string;
 }
 
-export interface CachedDocuments<Item> {
+interface CachedDocuments<Item> {
   documents: Item[];
   /** When the server sent them, in epoch ms. */
   updatedAt: number;

@@ -45,9 +45,17 @@ const REASONS_BY_CODE: Partial<Record<string, ServerErrorReason>> = {
   'auth/weak-password': 'weak_password',
 };
 
+const refusalReasonSchema = refusalDetailsSchema.shape.reason;
+
 const firebaseErrorSchema = z.object({
   code: z.string(),
-  details: refusalDetailsSchema.optional().catch(undefined),
+  // A refusal from a newer server is still a refusal, whatever its code says.
+  details: z
+    .object({
+      reason: refusalReasonSchema.or(z.literal('unknown')).catch('unknown'),
+    })
+    .optional()
+    .catch(undefined),
 });
 
 function isRetryableReason(reason: ServerErrorReason): boolean {
@@ -55,7 +63,7 @@ function isRetryableReason(reason: ServerErrorReason): boolean {
   if (['network', 'timeout', 'sign_in_required'].includes(reason)) {
     return true;
   }
-  const refusal = refusalDetailsSchema.shape.reason.safeParse(reason);
+  const refusal = refusalReasonSchema.safeParse(reason);
   return refusal.success && isRetryableRefusal(refusal.data);
 }
 

@@ -9,7 +9,6 @@ import {Column} from '@/components/Layout';
 import {ListRow} from '@/components/ListRow';
 import {Screen} from '@/components/Screen';
 import {ScreenHeader} from '@/components/ScreenHeader';
-import {ThemedText} from '@/components/ThemedText';
 import {useToast} from '@/components/Toast';
 
 import type {Credentials} from '../session/authRequests';
@@ -50,33 +49,14 @@ export function SignInScreen() {
 
   return (
     <Screen
-      isHeaderScrolling
       header={
         <ScreenHeader
           hasBackButton
           eyebrow={t('signIn.eyebrow')}
           title={t('signIn.title')}
-          mountainHeight={72}>
-          <ThemedText color="onHeaderSecondary">{t('signIn.intro')}</ThemedText>
-        </ScreenHeader>
-      }
-      footer={
-        <SubmitButton
-          label={t('signIn.title')}
-          busyLabel={t('signIn.busy')}
-          request={request}
-          onPress={submit}
         />
       }>
       <Column gap="lg">
-        <ErrorBanner
-          error={request.error}
-          overrides={{
-            profile_required: {
-              action: {label: t('signIn.finishAccount'), onPress: openSignUp},
-            },
-          }}
-        />
         <EmailField
           control={control}
           name="email"
@@ -88,6 +68,20 @@ export function SignInScreen() {
           name="password"
           enterKeyHint="go"
           onSubmitEditing={() => submit()}
+        />
+        <ErrorBanner
+          error={request.error}
+          overrides={{
+            profile_required: {
+              action: {label: t('signIn.finishAccount'), onPress: openSignUp},
+            },
+          }}
+        />
+        <SubmitButton
+          label={t('signIn.title')}
+          busyLabel={t('signIn.busy')}
+          request={request}
+          onPress={submit}
         />
       </Column>
       <Button

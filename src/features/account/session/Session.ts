@@ -9,6 +9,7 @@ import {
 } from 'firebase/auth';
 import {doc} from 'firebase/firestore';
 import {z} from 'zod';
+import {shallow} from 'zustand/vanilla/shallow';
 
 import {callFunction} from '@/lib/server/callFunction';
 import type {Connection} from '@/lib/server/connection';
@@ -34,13 +35,15 @@ import {BLOCKED_PEOPLE_SETTING, MEMBER_SETTING, type Member} from './settings';
 
 export const SIGN_IN_TIMEOUT_MS = 15_000;
 
-export type SessionEndCause = 'revoked' | 'deleted';
+type SessionEndCause = 'revoked' | 'deleted';
 
 /** Keeps MEMBER_SETTING and Firebase Auth in agreement. It calls Firebase for a guest only on request. */
 export class Session {
   private readonly attemptMutex = new Mutex();
   /** The email address of the sign-in or sign-up that the user is waiting for. */
   private pendingEmail: string | null = null;
+  /** While true, the deletion screen reports the end of the session. */
+  private isDeleting = false;
   private resolveLaunch: (() => void) | undefined;
   private readonly launch = new Promise<void>(resolve => {
     this.resolveLaunch = resolve;
@@ -77,7 +80,9 @@ export class Session {
         void (cause === 'deleted'
           ? this.forgetAccount(userId)
           : this.signOut());
-        onEnded(cause);
+        if (!this.isDeleting) {
+          onEnded(cause);
+        }
       }
     };
 
@@ -115,8 +120,11 @@ export class Session {
   /** Stores profile fields that the server has confirmed. */
   updateProfile(userId: string, fields: Partial<UserProfile>): void {
     const member = this.getMember();
-    if (member?.userId === userId) {
-      const profile = {...member.profile, ...fields};
+    if (member?.userId !== userId) {
+      return;
+    }
+    const profile = {...member.profile, ...fields};
+    if (!shallow(profile, member.profile)) {
       // The next launch fetches the profile again if this copy cannot be stored.
       this.saveMember({...member, profile}).catch(() => undefined);
     }
@@ -160,7 +168,12 @@ export class Session {
       reauthenticateWithCredential(user, credential),
       SIGN_IN_TIMEOUT_MS,
     );
-    await callFunction(functions, 'deleteAccount', {});
+    this.isDeleting = true;
+    try {
+      await callFunction(functions, 'deleteAccount', {});
+    } finally {
+      this.isDeleting = false;
+    }
     await this.forgetAccount(userId);
   }
 

@@ -33,12 +33,12 @@ export function BlockedPeopleScreen() {
       {blockedPeople.map(({userId, displayName}) => (
         <Card key={userId}>
           <Row gap="md" isWrapping>
-            <Avatar displayName={displayName} />
-            <ThemedText
-              variant="bodyStrong"
-              style={{flexGrow: 1, flexShrink: 1, flexBasis: 120}}>
-              {displayName}
-            </ThemedText>
+            <Row gap="md" style={{flexGrow: 1, flexBasis: 170}}>
+              <Avatar displayName={displayName} />
+              <ThemedText variant="bodyStrong" style={{flex: 1}}>
+                {displayName}
+              </ThemedText>
+            </Row>
             <Button
               isCompact
               variant="tinted"
