@@ -16,7 +16,8 @@ runMain(async () => {
   ]);
   const serialExitCode = await runCommand([
     'jest',
-    ...jestArgs,
+    // Jest rejects --maxWorkers together with --runInBand.
+    ...jestArgs.filter(arg => !arg.startsWith('--maxWorkers=')),
     '--runInBand',
     '--selectProjects',
     ...SERIAL_PROJECTS,
