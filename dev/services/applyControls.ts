@@ -167,6 +167,7 @@ function wrapDatabaseFiles(files: DatabaseFiles): DatabaseFiles {
 
 function wrapDeviceLock(deviceLock: DeviceLock): DeviceLock {
   return {
+    ...deviceLock,
     async isAvailable() {
       const {deviceLockResult} = getControls();
       return deviceLockResult === 'system'

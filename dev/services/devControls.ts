@@ -60,3 +60,6 @@ export const devControls = createStore<DevControls>()(
       Platform.OS === 'web' ? controls : {...controls, databaseMode: 'normal'},
   }),
 );
+
+// `persist` writes only on a change, and the initial controls must survive a reload too.
+devControls.setState({});

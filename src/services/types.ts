@@ -91,6 +91,8 @@ export interface DeviceLock {
   isAvailable(): Promise<boolean>;
   /** Returns whether the user passed the system prompt. */
   authenticate(promptMessage: string): Promise<boolean>;
+  /** Blanks the app's thumbnail in Android's app switcher, which also blocks screenshots. */
+  setPreviewHidden(isHidden: boolean): Promise<void>;
 }
 
 export interface FirebaseClient {

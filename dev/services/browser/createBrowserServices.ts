@@ -32,7 +32,11 @@ export function createBrowserServices(): Services {
     mediaStore,
     network,
     sharing,
-    deviceLock: {isAvailable: async () => true, authenticate: async () => true},
+    deviceLock: {
+      isAvailable: async () => true,
+      authenticate: async () => true,
+      setPreviewHidden: async () => undefined,
+    },
     connectFirebase: createFirebaseConnector(() =>
       initializeEmulatorFirebase(browserLocalPersistence),
     ),

@@ -3,6 +3,11 @@ import {
   getEnrolledLevelAsync,
   SecurityLevel,
 } from 'expo-local-authentication';
+import {
+  allowScreenCaptureAsync,
+  preventScreenCaptureAsync,
+} from 'expo-screen-capture';
+import {Platform} from 'react-native';
 
 import type {DeviceLock} from '../types';
 
@@ -12,4 +17,12 @@ export const deviceLock: DeviceLock = {
     (await getEnrolledLevelAsync()) !== SecurityLevel.NONE,
   authenticate: async promptMessage =>
     (await authenticateAsync({promptMessage})).success,
+  // Android captures its thumbnail before JavaScript learns of the pause. On iOS a cover view is enough.
+  async setPreviewHidden(isHidden) {
+    if (Platform.OS === 'android') {
+      await (isHidden
+        ? preventScreenCaptureAsync()
+        : allowScreenCaptureAsync());
+    }
+  },
 };
