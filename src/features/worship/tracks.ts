@@ -9,7 +9,7 @@ export function isTrack(item: MediaItem): item is Track {
 }
 
 export function getByline(track: Track): string {
-  return track.kind === 'music' ? track.author : t('worship:kind.prayer');
+  return track.kind === 'music' ? track.author : t('worship:guidedPrayer');
 }
 
 /** Returns `m:ss`. */

@@ -52,14 +52,17 @@ export function SkyMotif({motif, color}: {motif: Motif; color: string}) {
       return (
         <G>
           <SmallStars />
-          <Path d="M1 -13A12 12 0 1 0 12 3A10 10 0 0 1 1 -13Z" />
+          <Circle r={10} />
+          <Circle cx={-3} cy={-3} r={2.4} fill="black" opacity={0.08} />
+          <Circle cx={4} cy={1} r={1.6} fill="black" opacity={0.08} />
+          <Circle cx={-1} cy={5} r={1.2} fill="black" opacity={0.08} />
         </G>
       );
     case 'star':
       return (
         <G>
           <SmallStars />
-          <Path d="M0 -16Q1.2 -3.2 11 -2Q1.2 -0.8 0 14Q-1.2 -0.8 -11 -2Q-1.2 -3.2 0 -16Z" />
+          <Path d="M0 -16 1.1 -6.6 5 -9 2.6 -5.1 10 -4 2.6 -2.9 5 1 1.1 -1.4 0 12 -1.1 -1.4 -5 1 -2.6 -2.9 -10 -4 -2.6 -5.1 -5 -9 -1.1 -6.6Z" />
         </G>
       );
     case 'birds':

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {DownloadButton} from '@/components/DownloadButton';
-import {DownloadStatus} from '@/components/DownloadStatus';
+import {DownloadStatus, formatFileSize} from '@/components/DownloadStatus';
 import {Icon} from '@/components/Icon';
 import {Column, Row} from '@/components/Layout';
 import {ThemedText} from '@/components/ThemedText';
@@ -30,8 +30,9 @@ export function TrackRow({track, isOnline}: {track: Track; isOnline: boolean}) {
   const note =
     (isPlaying && t('row.playing')) ||
     (isInstalled && t('row.downloaded')) ||
-    (isUnavailable && t('row.needsConnection'));
-  const details = [formatPlaybackTime(track.durationSec), note].filter(Boolean);
+    (isUnavailable && t('row.needsConnection')) ||
+    formatFileSize(track.sizeBytes);
+  const details = [formatPlaybackTime(track.durationSec), note];
 
   function openTrack() {
     if (isUnavailable) {

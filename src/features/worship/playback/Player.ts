@@ -155,12 +155,10 @@ export class Player {
         this.output.load(uri, {title: track.title, artist: getByline(track)});
         this.applySpeed();
         this.startOutput();
-      } else if (this.files.hasFailedDownload(track)) {
+      } else {
         // The lock screen would otherwise still offer the previous track.
         this.output.stop();
         this.store.setState({status: 'unloaded'});
-      } else {
-        this.stop();
       }
     } catch {
       if (commandId === this.commandId) {

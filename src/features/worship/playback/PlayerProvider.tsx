@@ -21,7 +21,7 @@ import {Player} from './Player';
 import {isLoaded, type PlayerState} from './playerState';
 import {TrackFiles} from './TrackFiles';
 
-export const PRAYER_SPEEDS = [0.75, 0.9, 1, 1.1, 1.25, 1.5] as const;
+export const PRAYER_SPEEDS = [0.75, 0.9, 1, 1.25, 1.5] as const;
 export const PRAYER_SPEED_SETTING = defineSetting(
   'device',
   'prayerSpeed',

@@ -31,18 +31,11 @@ export class TrackFiles {
     return tracks.find((_, index) => uris[index]);
   }
 
-  hasFailedDownload(track: Track): boolean {
-    return this.getTransfer(track)?.status === 'failed';
-  }
-
   /** Clears its own failure, since the user did not ask for this download. */
   async prefetch(track: Track): Promise<void> {
-    if (!this.getTransfer(track) && !(await this.resolveUri(track))) {
+    const transfer = this.downloads.transferStore.getState()[track.remotePath];
+    if (!transfer && !(await this.resolveUri(track))) {
       this.downloads.cancelDownload(track);
     }
-  }
-
-  private getTransfer({remotePath}: Track) {
-    return this.downloads.transferStore.getState()[remotePath];
   }
 }

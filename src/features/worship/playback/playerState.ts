@@ -2,7 +2,7 @@ import type {Track} from '../tracks';
 import type {RepeatMode} from './queue';
 
 /**
- * `loading` includes the download. `unloaded` follows a download that failed or a pause
+ * `loading` includes the download. `unloaded` follows a failed or cancelled download, or a pause
  * during loading. `failed` means that the phone could not play the file.
  */
 export type PlaybackStatus =

@@ -1,4 +1,5 @@
 import {LinearGradient} from 'expo-linear-gradient';
+import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -10,82 +11,95 @@ import {ThemedText} from '@/components/ThemedText';
 import {CONTENT_COLUMN, RADIUS, SCREEN_PADDING, SPACING} from '@/styles/tokens';
 
 import {Artwork} from '../artwork/Artwork';
+import {getScene} from '../artwork/scenes';
 import type {Track} from '../tracks';
 import {SpeedControl} from './SpeedControl';
 
-/** A prayer leaves more of the screen to its text. */
-const HEIGHT_FRACTIONS = {prayer: 0.36, music: 0.44};
-/** Darkens the artwork behind the white controls and title. */
-const SCRIM_COLORS = [
-  'rgba(10, 13, 26, 0.6)',
+/** The artwork's share of the window's height. A prayer leaves more room for its text. */
+const HEIGHT_FRACTIONS = {prayer: 0.28, music: 0.35};
+const STATUS_BAR_SCRIM = [
+  'rgba(10, 13, 26, 0.5)',
   'rgba(10, 13, 26, 0)',
-  'rgba(10, 13, 26, 0)',
-  'rgba(10, 13, 26, 0.8)',
 ] as const;
-const SCRIM_LOCATIONS = [0, 0.38, 0.48, 0.95] as const;
 
+/** The landscape fades into its darkest color, which keeps a title of any length readable. */
 export function PlayerHeader({track}: {track: Track}) {
   const {t} = useTranslation(['worship', 'common']);
   const insets = useSafeAreaInsets();
   const {height: windowHeight} = useWindowDimensions();
+  const [, , groundColor] = getScene(track.id).palette.land;
   return (
-    <View style={styles.header}>
-      <Artwork trackId={track.id} style={StyleSheet.absoluteFill} />
-      <LinearGradient
-        colors={SCRIM_COLORS}
-        locations={SCRIM_LOCATIONS}
-        style={StyleSheet.absoluteFill}
-      />
-      <Column
-        gap="xxxl"
-        justify="space-between"
-        style={[
-          styles.content,
-          {
-            minHeight: windowHeight * HEIGHT_FRACTIONS[track.kind],
-            paddingTop: insets.top + SPACING.lg,
-          },
-        ]}>
-        <Row justify="space-between">
-          <IconButton
-            label={t('common:back')}
-            icon="chevron-back"
-            variant="header"
-            onPress={navigateBack}
-          />
-          {track.kind === 'prayer' && <SpeedControl />}
-        </Row>
-        <Column gap="xs">
-          <ThemedText
-            role="heading"
-            variant="title"
-            color="onHeader"
-            maxFontSizeMultiplier={1.15}>
-            {track.title}
-          </ThemedText>
-          <ThemedText
-            variant="label"
-            color="onHeaderSecondary"
-            maxFontSizeMultiplier={1.3}>
-            {track.kind === 'music'
-              ? t('player.hymnByline', {author: track.author, year: track.year})
-              : t(
-                  track.isVoiceSynthesized
-                    ? 'player.synthesizedByline'
-                    : 'kind.prayer',
-                )}
-          </ThemedText>
-        </Column>
+    <View style={[styles.header, {backgroundColor: groundColor}]}>
+      <View style={{height: windowHeight * HEIGHT_FRACTIONS[track.kind]}}>
+        <Artwork trackId={track.id} style={StyleSheet.absoluteFill} />
+        <LinearGradient
+          colors={[`${groundColor}00`, groundColor]}
+          style={styles.fade}
+        />
+        <LinearGradient
+          colors={STATUS_BAR_SCRIM}
+          style={{paddingTop: insets.top + SPACING.lg}}>
+          <Row justify="space-between" style={styles.column}>
+            <ControlBackdrop color={groundColor}>
+              <IconButton
+                label={t('common:back')}
+                icon="chevron-back"
+                variant="header"
+                onPress={navigateBack}
+              />
+            </ControlBackdrop>
+            {track.kind === 'prayer' && (
+              <ControlBackdrop color={groundColor}>
+                <SpeedControl />
+              </ControlBackdrop>
+            )}
+          </Row>
+        </LinearGradient>
+      </View>
+      <Column gap="xs" style={styles.column}>
+        <ThemedText
+          role="heading"
+          variant="title"
+          color="onHeader"
+          maxFontSizeMultiplier={1.15}>
+          {track.title}
+        </ThemedText>
+        <ThemedText
+          variant="label"
+          color="onHeaderSecondary"
+          maxFontSizeMultiplier={1.3}>
+          {track.kind === 'music'
+            ? t('player.hymnByline', {author: track.author, year: track.year})
+            : t(
+                track.isVoiceSynthesized
+                  ? 'player.synthesizedByline'
+                  : 'guidedPrayer',
+              )}
+        </ThemedText>
       </Column>
+    </View>
+  );
+}
+
+/** Header controls are translucent, and the sky behind them can be pale. */
+function ControlBackdrop({
+  color,
+  children,
+}: PropsWithChildren<{color: string}>) {
+  return (
+    <View style={{borderRadius: RADIUS.pill, backgroundColor: color}}>
+      {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   header: {
+    paddingBottom: SPACING.xl,
     borderBottomLeftRadius: RADIUS.sheet,
     borderBottomRightRadius: RADIUS.sheet,
     overflow: 'hidden',
   },
-  content: {...CONTENT_COLUMN, padding: SCREEN_PADDING},
+  fade: {position: 'absolute', left: 0, right: 0, bottom: -1, height: '28%'},
+  column: {...CONTENT_COLUMN, paddingHorizontal: SCREEN_PADDING},
 });

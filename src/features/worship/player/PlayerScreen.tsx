@@ -1,5 +1,6 @@
 import {router} from 'expo-router';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 
 import {Banner} from '@/components/Banner';
 import {Button} from '@/components/Button';
@@ -8,7 +9,7 @@ import {DownloadStatus} from '@/components/DownloadStatus';
 import {EmptyContent} from '@/components/EmptyContent';
 import {Column} from '@/components/Layout';
 import {openPassage} from '@/components/openPassage';
-import {Screen} from '@/components/Screen';
+import {Screen, useBottomInset} from '@/components/Screen';
 import {ScreenHeader} from '@/components/ScreenHeader';
 import {ThemedText} from '@/components/ThemedText';
 import {PassageText} from '@/features/bible/PassageText';
@@ -17,7 +18,8 @@ import {
   useDownloadManager,
   useDownloadState,
 } from '@/services/downloads/useDownloads';
-import {SPACING} from '@/styles/tokens';
+import {CONTENT_COLUMN, RADIUS, SCREEN_PADDING, SPACING} from '@/styles/tokens';
+import {createThemedStyles} from '@/styles/useTheme';
 
 import {usePlayer, usePlayerState} from '../playback/PlayerProvider';
 import type {Track} from '../tracks';
@@ -27,6 +29,8 @@ import {TransportControls} from './TransportControls';
 
 export function PlayerScreen() {
   const {t} = useTranslation('worship');
+  const styles = useStyles();
+  const bottomInset = useBottomInset();
   const track = usePlayerState(state => state.track);
   if (!track) {
     return (
@@ -44,18 +48,22 @@ export function PlayerScreen() {
     );
   }
   return (
-    <Screen
-      isHeaderScrolling
-      header={<PlayerHeader track={track} />}
-      footer={
-        <>
+    <View style={styles.frame}>
+      {/* The key scrolls each new track to its top. */}
+      <Screen
+        key={track.id}
+        isHeaderScrolling
+        header={<PlayerHeader track={track} />}>
+        <TrackNotice track={track} />
+        <TrackText track={track} />
+      </Screen>
+      <View style={[styles.panel, {paddingBottom: bottomInset + SPACING.sm}]}>
+        <View style={styles.controls}>
           <SeekBar durationSec={track.durationSec} />
           <TransportControls />
-        </>
-      }>
-      <TrackNotice track={track} />
-      <TrackText track={track} />
-    </Screen>
+        </View>
+      </View>
+    </View>
   );
 }
 
@@ -64,43 +72,42 @@ function TrackNotice({track}: {track: Track}) {
   const {t} = useTranslation(['worship', 'common', 'downloads']);
   const player = usePlayer();
   const downloads = useDownloadManager();
-  const {status} = useDownloadState(track);
+  const download = useDownloadState(track);
   const hasPlaybackFailed = usePlayerState(state => state.status === 'failed');
-  const retryAction = {
-    label: t('common:tryAgain'),
-    onPress: () => player.resume(),
-  };
-  if (status === 'downloading' || status === 'failed') {
-    const action =
-      status === 'failed'
-        ? retryAction
-        : {
-            label: t('downloads:cancelDownload'),
-            onPress: () => downloads.cancelDownload(track),
-          };
+  if (download.status === 'downloading') {
     return (
       <Card style={{gap: SPACING.md}}>
         <DownloadStatus item={track} />
-        <Button {...action} variant="tinted" isCompact />
+        <Button
+          label={t('downloads:cancelDownload')}
+          variant="tinted"
+          isCompact
+          onPress={() => downloads.cancelDownload(track)}
+        />
       </Card>
     );
   }
+  if (download.status !== 'failed' && !hasPlaybackFailed) {
+    return null;
+  }
   return (
-    hasPlaybackFailed && (
-      <Banner
-        icon="alert-circle"
-        tone="rose"
-        message={t('player.playbackFailed')}
-        action={retryAction}
-      />
-    )
+    <Banner
+      icon="alert-circle"
+      tone="rose"
+      message={
+        download.status === 'failed'
+          ? t(`downloads:failure.${download.reason}`)
+          : t('player.playbackFailed')
+      }
+      action={{label: t('common:tryAgain'), onPress: () => player.resume()}}
+    />
   );
 }
 
 function TrackText({track}: {track: Track}) {
   const {t} = useTranslation('worship');
   return (
-    <Column gap="lg">
+    <Column gap="lg" style={{paddingTop: SPACING.sm}}>
       {track.kind === 'prayer' ? (
         track.paragraphs.map((paragraph, index) => (
           <ThemedText key={index} variant="scripture">
@@ -137,3 +144,19 @@ function TrackText({track}: {track: Track}) {
     </Column>
   );
 }
+
+const useStyles = createThemedStyles(({colors}) => ({
+  frame: {flex: 1, backgroundColor: colors.background},
+  panel: {
+    paddingTop: SPACING.xl,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: colors.surface,
+    boxShadow: `0 -1px 0 ${colors.border}`,
+  },
+  controls: {
+    ...CONTENT_COLUMN,
+    gap: SPACING.xs,
+    paddingHorizontal: SCREEN_PADDING,
+  },
+}));

@@ -26,6 +26,8 @@ export function SeekBar({durationSec}: {durationSec: number}) {
   return (
     <Column>
       <Slider
+        accessible
+        role="slider"
         aria-label={t('player.position')}
         aria-valuemin={0}
         aria-valuemax={durationSec}
@@ -37,12 +39,14 @@ export function SeekBar({durationSec}: {durationSec: number}) {
         value={drag?.startSec ?? positionSec}
         maximumValue={durationSec}
         disabled={!isEnabled}
+        step={1}
         tapToSeek
         onSlidingStart={() =>
           setDrag({startSec: positionSec, currentSec: positionSec})
         }
+        // A screen reader changes the value without a drag.
         onValueChange={currentSec =>
-          setDrag(current => current && {...current, currentSec})
+          drag ? setDrag({...drag, currentSec}) : player.seekTo(currentSec)
         }
         onSlidingComplete={targetSec => {
           player.seekTo(targetSec);

@@ -17,7 +17,7 @@ export function QuietPrayerFrame({
   const insets = useSafeAreaInsets();
   return (
     <HeaderGradient
-      mountainHeight={220}
+      mountainHeight={260}
       style={[
         styles.frame,
         {

@@ -100,11 +100,7 @@ export function QuietPrayerSetup({reference, onStart}: QuietPrayerSetupProps) {
           icon="musical-notes"
           tone="rose"
           title={t('quiet.music')}
-          subtitle={
-            hymn
-              ? t('quiet.musicSubtitle', {title: hymn.title})
-              : t('quiet.musicUnavailable')
-          }
+          subtitle={t(hymn ? 'quiet.musicSubtitle' : 'quiet.musicUnavailable')}
           value={hasMusic && hymn !== null}
           isDisabled={!hymn}
           onChange={setHasMusic}

@@ -1,10 +1,12 @@
 import {useKeepAwake} from 'expo-keep-awake';
 import {useEffect, useEffectEvent} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
 import {Banner} from '@/components/Banner';
 import {Button} from '@/components/Button';
 import {playSuccessHaptic} from '@/components/haptics';
+import {Row} from '@/components/Layout';
 import {useBackButton} from '@/components/Overlay';
 import {PassageText} from '@/features/bible/PassageText';
 import {useClockValue} from '@/services/ClockProvider';
@@ -45,7 +47,8 @@ export function QuietPrayerTimer({
     ({now}) => getRemainingMs(countdown, now) === 0,
   );
   const isMusicUnavailable = usePlayerState(
-    ({status}) => status === 'unloaded' || status === 'failed',
+    ({track, status}) =>
+      track !== null && (status === 'unloaded' || status === 'failed'),
   );
   const handleFinish = useEffectEvent(() => {
     playSuccessHaptic();
@@ -63,11 +66,12 @@ export function QuietPrayerTimer({
   return (
     <QuietPrayerFrame
       actions={
-        <>
+        <Row gap="sm" justify="center" isWrapping>
           <Button
             label={t(isPaused ? 'quiet.resume' : 'quiet.pause')}
             icon={isPaused ? 'play' : 'pause'}
-            variant="onHeader"
+            variant={isPaused ? 'onHeader' : 'onHeaderSecondary'}
+            style={styles.action}
             onPress={() =>
               onChange(
                 (isPaused ? resumeCountdown : pauseCountdown)(
@@ -80,9 +84,10 @@ export function QuietPrayerTimer({
           <Button
             label={t('quiet.finish')}
             variant="onHeaderSecondary"
+            style={styles.action}
             onPress={onEnd}
           />
-        </>
+        </Row>
       }>
       {!isPaused && <KeepAwake />}
       <RunningRing countdown={countdown} />
@@ -117,3 +122,5 @@ function RunningRing({countdown}: {countdown: Countdown}) {
     />
   );
 }
+
+const styles = StyleSheet.create({action: {flexGrow: 1, minWidth: 130}});
