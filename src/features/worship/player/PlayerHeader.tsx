@@ -38,23 +38,23 @@ export function PlayerHeader({track}: {track: Track}) {
         />
         <LinearGradient
           colors={STATUS_BAR_SCRIM}
-          style={{paddingTop: insets.top + SPACING.lg}}>
-          <Row justify="space-between" style={styles.column}>
+          style={{height: insets.top + SPACING.lg}}
+        />
+        <Row justify="space-between" style={styles.column}>
+          <ControlBackdrop color={groundColor}>
+            <IconButton
+              label={t('common:back')}
+              icon="chevron-back"
+              variant="header"
+              onPress={navigateBack}
+            />
+          </ControlBackdrop>
+          {track.kind === 'prayer' && (
             <ControlBackdrop color={groundColor}>
-              <IconButton
-                label={t('common:back')}
-                icon="chevron-back"
-                variant="header"
-                onPress={navigateBack}
-              />
+              <SpeedControl />
             </ControlBackdrop>
-            {track.kind === 'prayer' && (
-              <ControlBackdrop color={groundColor}>
-                <SpeedControl />
-              </ControlBackdrop>
-            )}
-          </Row>
-        </LinearGradient>
+          )}
+        </Row>
       </View>
       <Column gap="xs" style={styles.column}>
         <ThemedText

@@ -28,14 +28,17 @@ export function SeekBar({durationSec}: {durationSec: number}) {
       <Slider
         accessible
         role="slider"
-        aria-label={t('player.position')}
+        // The native slider does not translate `aria-label` or `aria-valuetext` as View does.
+        accessibilityLabel={t('player.position')}
         aria-valuemin={0}
         aria-valuemax={durationSec}
         aria-valuenow={shownSec}
-        aria-valuetext={t('player.positionValue', {
-          position: formatPlaybackTime(shownSec),
-          duration: formatPlaybackTime(durationSec),
-        })}
+        accessibilityValue={{
+          text: t('player.positionValue', {
+            position: formatPlaybackTime(shownSec),
+            duration: formatPlaybackTime(durationSec),
+          }),
+        }}
         value={drag?.startSec ?? positionSec}
         maximumValue={durationSec}
         disabled={!isEnabled}

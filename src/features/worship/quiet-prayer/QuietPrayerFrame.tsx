@@ -17,7 +17,7 @@ export function QuietPrayerFrame({
   const insets = useSafeAreaInsets();
   return (
     <HeaderGradient
-      mountainHeight={260}
+      mountainHeight={200}
       style={[
         styles.frame,
         {
