@@ -4,7 +4,7 @@ import {DAY_MS} from '@contracts/time';
 
 import {deriveFastFields} from './derivedFields';
 import {getLentSchedule} from './lent';
-import {MAX_PAUSE_COUNT} from './limits';
+import {MAX_PAUSE_COUNT, MAX_START_DELAY_MS} from './limits';
 import {allowsEatingWindow} from './planRules';
 import {getFastProgress} from './progress';
 import type {Fast} from './types';
@@ -26,7 +26,7 @@ export interface FastOptions extends Partial<
   timeZone: string;
 }
 
-/** Returns an open fast. Lent takes the season that contains `startAt`, or else the next one. */
+/** Lent takes the season that contains `startAt`, or else the next one. */
 export function buildFast(
   id: string,
   startAt: number,
@@ -58,6 +58,24 @@ export function buildFast(
     feedMessage: options.feedMessage ?? null,
     updatedAt: 0,
   });
+}
+
+/** Like `buildFast`, but a start before Ash Wednesday moves to it. */
+export function buildOpenFast(
+  id: string,
+  startAt: number,
+  options: FastOptions,
+): Fast {
+  const fast = buildFast(id, startAt, options);
+  return {...fast, startAt: Math.max(startAt, fast.seasonStartAt ?? startAt)};
+}
+
+export function findStartRefusalReason(
+  fast: Pick<Fast, 'startAt' | 'plannedEndAt'>,
+  now: number,
+): 'startTooLate' | 'startTooEarly' | null {
+  if (fast.startAt > now + MAX_START_DELAY_MS) return 'startTooLate';
+  return fast.plannedEndAt <= now ? 'startTooEarly' : null;
 }
 
 /** Lent has none, because its Sundays replace pauses. */

@@ -9,6 +9,8 @@ import {
 import type {Interval} from '@contracts/fastingIntervals';
 import {DAY_MS} from '@contracts/time';
 
+import {MAX_START_DELAY_MS} from './limits';
+
 const SUNDAY_COUNT = 6;
 const DAYS_FROM_ASH_WEDNESDAY_TO_EASTER = 46;
 const FIRST_WEEK_MS = 4 * DAY_MS;
@@ -32,6 +34,11 @@ export function getLentDates(date: LocalDate): LentDates {
   const year = Number(date.slice(0, 4));
   const dates = getLentDatesOfYear(year);
   return date <= dates.holySaturday ? dates : getLentDatesOfYear(year + 1);
+}
+
+/** Returns the first date on which the user can schedule the Lent of `dates`. */
+export function getLentOpeningDate({ashWednesday}: LentDates): LocalDate {
+  return addLocalDays(ashWednesday, -MAX_START_DELAY_MS / DAY_MS);
 }
 
 /** Returns the start and the Sundays of the Lent that contains `timestamp`, or else the next one. */

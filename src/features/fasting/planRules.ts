@@ -1,6 +1,6 @@
 import type {FastPlan, PlanDay} from '@/content/plans/types';
 
-function isWaterOnly({type}: FastPlan): boolean {
+export function isWaterOnly({type}: FastPlan): boolean {
   return type === 'water' || type === 'esther';
 }
 

@@ -58,3 +58,12 @@ export function listCheckIns(database: SqlReader, fastId: string) {
     [fastId],
   );
 }
+
+export function findLentFastEndingAfter(
+  database: SqlReader,
+  timestamp: number,
+) {
+  return findFirstFast(database, "WHERE planId = 'lent' AND plannedEndAt > ?", [
+    timestamp,
+  ]);
+}

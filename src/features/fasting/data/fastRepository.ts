@@ -6,11 +6,12 @@ import {MINUTE_MS} from '@contracts/time';
 import {deriveFastFields} from '../derivedFields';
 import {
   buildFast,
+  buildOpenFast,
   canPauseFast,
+  findStartRefusalReason,
   moveFastBounds,
   type FastOptions,
 } from '../fastRules';
-import {MAX_START_DELAY_MS} from '../limits';
 import type {CheckIn, EndAnswer, Fast} from '../types';
 import {findFast, findOpenFast, findOverlappingFast} from './fastQueries';
 import {FastRefusal} from './FastRefusal';
@@ -48,10 +49,8 @@ async function storeWithBounds(
     throw new FastRefusal('outsideSeason');
   }
   if (endedAt === null) {
-    if (startAt > now + MAX_START_DELAY_MS) {
-      throw new FastRefusal('startTooLate');
-    }
-    if (movedFast.plannedEndAt <= now) throw new FastRefusal('startTooEarly');
+    const reason = findStartRefusalReason(movedFast, now);
+    if (reason) throw new FastRefusal(reason);
   } else {
     if (endedAt <= startAt) throw new FastRefusal('endBeforeStart');
     if (endedAt > now) throw new FastRefusal('endInFuture');
@@ -82,7 +81,7 @@ export async function settleElapsedFast(
   }
 }
 
-/** `startAt` defaults to `now`. Lent starts no earlier than Ash Wednesday. */
+/** `startAt` defaults to `now`. */
 export async function startFast(
   transaction: SqlWriter,
   input: FastOptions & {startAt?: number},
@@ -92,9 +91,8 @@ export async function startFast(
   const openFast = await findOpenFast(transaction);
   if (openFast) throw new FastRefusal('alreadyOpen', openFast.id);
 
-  const fast = buildFast(randomUUID(), input.startAt ?? now, input);
-  const startAt = Math.max(fast.startAt, fast.seasonStartAt ?? fast.startAt);
-  return storeWithBounds(transaction, fast, {startAt, endedAt: null}, now);
+  const fast = buildOpenFast(randomUUID(), input.startAt ?? now, input);
+  return storeWithBounds(transaction, fast, fast, now);
 }
 
 /** An `endedAt` after the planned end is stored as the planned end. */
@@ -141,7 +139,7 @@ export async function pauseFast(
   return storeFast(transaction, {...fast, pauseStartTimes}, now);
 }
 
-/** Ending a fast that has already ended stores only `endAnswer`. */
+/** A fast that has already ended keeps its `endedAt`. The caller shows the completion screen. */
 export async function endFast(
   transaction: SqlWriter,
   {id, endAnswer}: {id: string; endAnswer: EndAnswer},
@@ -150,7 +148,11 @@ export async function endFast(
   const fast = await requireFast(transaction, id);
   const endedAt = fast.endedAt ?? now;
   if (endedAt < fast.startAt) throw new FastRefusal('notStarted');
-  return storeFast(transaction, {...fast, endedAt, endAnswer}, now);
+  return storeFast(
+    transaction,
+    {...fast, endedAt, endAnswer, isCompletionSeen: true},
+    now,
+  );
 }
 
 /** Also deletes the fast's check-ins, and clears `fastId` on journal entries. */

@@ -3,11 +3,25 @@ import {useDatabaseQuery} from '@/services/storage';
 
 import {getFastProgress} from '../progress';
 import type {Fast} from '../types';
-import {findFast, findOpenFast, listCheckIns} from './fastQueries';
+import {
+  findFast,
+  findLastEndedFast,
+  findOpenFast,
+  listCheckIns,
+} from './fastQueries';
 
 /** `data` is the scheduled, active or paused fast, or null. */
 export function useOpenFast() {
   return useDatabaseQuery(['openFast'], findOpenFast);
+}
+
+/** `data` is the open fast, or else the one that ended last, or null. */
+export function useLatestFast() {
+  return useDatabaseQuery(
+    ['latestFast'],
+    async database =>
+      (await findOpenFast(database)) ?? findLastEndedFast(database),
+  );
 }
 
 export function useFast(id: string) {
@@ -24,6 +38,7 @@ export function useCheckIns(fastId: string) {
 export function useFastStage(fast: Fast) {
   return useClockValue(({now}) => {
     const {phase, currentDay, resumeAt} = getFastProgress(fast, now);
-    return {phase, currentDay, resumeAt};
+    const isOpen = phase !== 'completed' && phase !== 'ended_early';
+    return {phase, isOpen, currentDay, resumeAt};
   });
 }

@@ -29,6 +29,7 @@ CREATE TABLE fasts (
 CREATE UNIQUE INDEX oneOpenFast ON fasts (status) WHERE status = 'active';
 CREATE INDEX fastsByStartAt ON fasts (startAt);
 CREATE INDEX fastsByEndedAt ON fasts (endedAt);
+CREATE INDEX fastsByPlan ON fasts (planId, plannedEndAt);
 
 CREATE TABLE checkIns (
   id TEXT PRIMARY KEY NOT NULL,

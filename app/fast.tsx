@@ -1,0 +1,1 @@
+export {FastScreen as default} from '@/features/fasting/timer/FastScreen';

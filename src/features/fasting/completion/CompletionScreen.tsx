@@ -1,0 +1,145 @@
+import {Redirect, router, useLocalSearchParams} from 'expo-router';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {Button} from '@/components/Button';
+import {RowGroup} from '@/components/Card';
+import {HeaderStats} from '@/components/HeaderStats';
+import {IconTile} from '@/components/Icon';
+import {Column} from '@/components/Layout';
+import {ListRow} from '@/components/ListRow';
+import {NotFoundScreen} from '@/components/NotFoundScreen';
+import {QueryContent} from '@/components/QueryContent';
+import {Screen} from '@/components/Screen';
+import {navigateBack, ScreenHeader} from '@/components/ScreenHeader';
+import {Section} from '@/components/Section';
+import {ThemedText} from '@/components/ThemedText';
+import {getPlan} from '@/content/plans/catalog';
+
+import {BulletList} from '../BulletList';
+import {useCheckIns, useFast, useFastStage} from '../data/useFasts';
+import {formatDuration} from '../durationFormat';
+import {getArticleHref} from '../hrefs';
+import {LabeledCard} from '../LabeledCard';
+import {isWaterOnly} from '../planRules';
+import {getDaysDone, getFastProgress} from '../progress';
+import type {Fast} from '../types';
+import {CompletionCard} from './CompletionCard';
+import {ReflectionSheet} from './ReflectionSheet';
+
+export function CompletionScreen() {
+  const {t} = useTranslation('fasting');
+  const {fastId} = useLocalSearchParams<{fastId: string}>();
+  const fastQuery = useFast(fastId);
+  if (fastQuery.data === null) return <NotFoundScreen />;
+  if (fastQuery.data) return <Completion fast={fastQuery.data} />;
+  return (
+    <Screen header={<ScreenHeader title={t('timer.title')} hasBackButton />}>
+      <QueryContent query={fastQuery}>{() => null}</QueryContent>
+    </Screen>
+  );
+}
+
+function Completion({fast}: {fast: Fast}) {
+  const {t} = useTranslation(['fasting', 'common']);
+  const {isOpen} = useFastStage(fast);
+  const [isReflecting, setIsReflecting] = useState(false);
+  if (isOpen) return <Redirect href="/fast" />;
+  return (
+    <Screen
+      isHeaderScrolling
+      header={<CompletionHeader fast={fast} />}
+      footer={<Button label={t('common:done')} onPress={navigateBack} />}>
+      {fast.nonFoodSubject === null && (
+        <LabeledCard label={t('completion.returnTitle')} tone="emerald">
+          <BulletList
+            items={t(
+              isWaterOnly(getPlan(fast.planId))
+                ? 'completion.returnAfterWater'
+                : 'completion.returnAfterPartial',
+              {returnObjects: true},
+            )}
+          />
+        </LabeledCard>
+      )}
+      <LabeledCard label={t('reflection.title')} tone="amber">
+        <ThemedText variant={fast.reflection ? 'prose' : 'quote'}>
+          {fast.reflection || t('reflection.question')}
+        </ThemedText>
+        <Button
+          label={t(fast.reflection ? 'reflection.edit' : 'reflection.write')}
+          variant="tinted"
+          icon="create-outline"
+          onPress={() => setIsReflecting(true)}
+        />
+      </LabeledCard>
+      <RowGroup>
+        <ListRow
+          icon="time"
+          title={t('completion.openHistory')}
+          onPress={() => router.push(`/history/${fast.id}`)}
+        />
+        {fast.nonFoodSubject === null && (
+          <ListRow
+            icon="restaurant"
+            tone="emerald"
+            title={t('articles.breakingAFast')}
+            onPress={() => router.push(getArticleHref('breaking-a-fast'))}
+          />
+        )}
+      </RowGroup>
+      {getDaysDone(fast, fast.plannedEndAt) > 0 && (
+        <Section title={t('card.title')}>
+          <CompletionCard fast={fast} />
+        </Section>
+      )}
+      {isReflecting && (
+        <ReflectionSheet fast={fast} onClose={() => setIsReflecting(false)} />
+      )}
+    </Screen>
+  );
+}
+
+function CompletionHeader({fast}: {fast: Fast}) {
+  const {t} = useTranslation('fasting');
+  const {data: checkIns} = useCheckIns(fast.id);
+  const {phase, elapsedMs} = getFastProgress(fast, fast.plannedEndAt);
+  const outcome = phase === 'completed' ? 'completed' : 'ended_early';
+  const daysDone = getDaysDone(fast, fast.plannedEndAt);
+  return (
+    <ScreenHeader
+      title={getPlan(fast.planId).title}
+      titleStyle="centered"
+      hasBackButton
+      mountainHeight={140}>
+      <Column gap="sm" align="center">
+        <IconTile
+          name={outcome === 'completed' ? 'checkmark' : 'heart'}
+          tone="header"
+          size={64}
+        />
+        <ThemedText role="heading" variant="title" color="onHeader" isCentered>
+          {t(`completion.${outcome}.title`)}
+        </ThemedText>
+        <ThemedText color="onHeaderSecondary" isCentered>
+          {t(`completion.${outcome}.message`)}
+        </ThemedText>
+      </Column>
+      <HeaderStats
+        stats={[
+          {
+            value:
+              daysDone > 0
+                ? t('dayCount', {count: daysDone})
+                : formatDuration(elapsedMs, t),
+            label: t('completion.timeLabel'),
+          },
+          {
+            value: String(checkIns?.length ?? '–'),
+            label: t('completion.checkInLabel', {count: checkIns?.length ?? 0}),
+          },
+        ]}
+      />
+    </ScreenHeader>
+  );
+}

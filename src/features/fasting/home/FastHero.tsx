@@ -1,0 +1,254 @@
+import {router} from 'expo-router';
+import {useState, type PropsWithChildren} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {Button} from '@/components/Button';
+import {Icon} from '@/components/Icon';
+import {Column, Row} from '@/components/Layout';
+import {ProgressRing} from '@/components/ProgressRing';
+import {Skeleton} from '@/components/Skeleton';
+import {ThemedText} from '@/components/ThemedText';
+import {Touchable} from '@/components/Touchable';
+import {getPlan} from '@/content/plans/catalog';
+import {useClockValue, useFormatTimestamp} from '@/services/ClockProvider';
+import {RADIUS} from '@/styles/tokens';
+import {useTheme} from '@/styles/useTheme';
+import {DAY_MS} from '@contracts/time';
+
+import {useFastStage, useLatestFast} from '../data/useFasts';
+import {getCompletionHref} from '../hrefs';
+import {getDaysDone} from '../progress';
+import {FastRing, RING_SIZES} from '../timer/FastRing';
+import {FastSheets, type FastSheetName} from '../timer/FastSheets';
+import type {Fast} from '../types';
+
+const JUST_COMPLETED_MS = 2 * DAY_MS;
+
+/** The children of Home's header. */
+export function FastHero() {
+  const {t} = useTranslation(['fasting', 'common']);
+  const {colors} = useTheme();
+  const {data: fast, isError, refetch} = useLatestFast();
+  if (fast) return <LatestFastHero fast={fast} />;
+  if (fast === null) return <InvitationHero />;
+  if (isError) {
+    return (
+      <HeroMessage
+        title={t('hero.loadFailed')}
+        message={t('common:loadFailed.message')}>
+        <Button
+          label={t('common:tryAgain')}
+          variant="onHeader"
+          onPress={() => refetch()}
+        />
+      </HeroMessage>
+    );
+  }
+  return (
+    <Skeleton>
+      <View
+        style={[styles.skeleton, {backgroundColor: colors.headerControl}]}
+      />
+    </Skeleton>
+  );
+}
+
+function LatestFastHero({fast}: {fast: Fast}) {
+  const {phase, isOpen} = useFastStage(fast);
+  const isRecent = useClockValue(
+    ({now}) => now - fast.plannedEndAt < JUST_COMPLETED_MS,
+  );
+  const [sheet, setSheet] = useState<FastSheetName | null>(null);
+  const isJustCompleted = phase === 'completed' && isRecent;
+  return (
+    <>
+      {isOpen && (
+        <OpenFastHero fast={fast} onCheckIn={() => setSheet('checkIn')} />
+      )}
+      {isJustCompleted && <CompletedHero fast={fast} />}
+      {!isOpen && !isJustCompleted && <InvitationHero />}
+      <FastSheets
+        fast={fast}
+        sheet={sheet}
+        onSheetChange={setSheet}
+        onEnded={({id}) => router.push(getCompletionHref(id))}
+      />
+    </>
+  );
+}
+
+function OpenFastHero({fast, onCheckIn}: {fast: Fast; onCheckIn(): void}) {
+  const {t} = useTranslation('fasting');
+  const formatTimestamp = useFormatTimestamp();
+  const {phase, currentDay, resumeAt} = useFastStage(fast);
+  const dayText = t('dayOfTotal', {day: currentDay, total: fast.durationDays});
+
+  function getTexts() {
+    if (phase === 'scheduled') {
+      const time = formatTimestamp(fast.startAt, 'monthDayTime');
+      return {title: t('hero.scheduled'), detail: t('hero.starts', {time})};
+    }
+    if (resumeAt !== null) {
+      const time = formatTimestamp(resumeAt, 'weekdayTime');
+      return {
+        title: t(fast.seasonStartAt === null ? 'hero.paused' : 'hero.resting'),
+        detail: t('hero.resumes', {day: dayText, time}),
+      };
+    }
+    const time = formatTimestamp(fast.plannedEndAt, 'monthDayTime');
+    return {title: dayText, detail: t('hero.ends', {time})};
+  }
+
+  const openTimer = () => router.push('/fast');
+  const planTitle = getPlan(fast.planId).title;
+  const {title, detail} = getTexts();
+  return (
+    <Row gap="xl" justify="center" isWrapping>
+      <Touchable label={t('hero.openTimer')} onPress={openTimer}>
+        <FastRing fast={fast} variant="compact" />
+      </Touchable>
+      <Column gap="md" style={styles.summary}>
+        <Touchable
+          label={[planTitle, title, detail].join(', ')}
+          onPress={openTimer}>
+          <HeroTitles
+            eyebrow={planTitle}
+            title={title}
+            detail={detail}
+            hasChevron
+          />
+        </Touchable>
+        {phase === 'active' ? (
+          <Button
+            label={t('checkIn.open')}
+            variant="onHeader"
+            onPress={onCheckIn}
+          />
+        ) : (
+          <Button
+            label={t('hero.viewFast')}
+            variant="onHeader"
+            onPress={openTimer}
+          />
+        )}
+      </Column>
+    </Row>
+  );
+}
+
+function CompletedHero({fast}: {fast: Fast}) {
+  const {t} = useTranslation('fasting');
+  const dayCountText = t('dayCount', {
+    count: getDaysDone(fast, fast.plannedEndAt),
+  });
+  return (
+    <>
+      <Row gap="xl" justify="center" isWrapping>
+        <ProgressRing
+          size={96}
+          fraction={1}
+          dayCount={fast.durationDays}
+          label={dayCountText}>
+          <Icon name="checkmark" size={40} color="onHeader" />
+        </ProgressRing>
+        <Column style={styles.summary}>
+          <HeroTitles
+            eyebrow={getPlan(fast.planId).title}
+            title={t('hero.completed')}
+            detail={t('hero.completedDetail', {days: dayCountText})}
+          />
+        </Column>
+      </Row>
+      <Row gap="sm" isWrapping>
+        <Button
+          label={t('hero.lookBack')}
+          variant="onHeader"
+          style={styles.halfButton}
+          onPress={() => router.push(getCompletionHref(fast.id))}
+        />
+        <Button
+          label={t('hero.start')}
+          variant="onHeaderSecondary"
+          style={styles.halfButton}
+          onPress={() => router.navigate('/plans')}
+        />
+      </Row>
+    </>
+  );
+}
+
+function InvitationHero() {
+  const {t} = useTranslation('fasting');
+  return (
+    <HeroMessage
+      title={t('hero.invitationTitle')}
+      message={t('hero.invitationMessage')}>
+      <Button
+        label={t('hero.start')}
+        variant="onHeader"
+        icon="sunny"
+        onPress={() => router.navigate('/plans')}
+      />
+    </HeroMessage>
+  );
+}
+
+function HeroMessage({
+  title,
+  message,
+  children,
+}: PropsWithChildren<{title: string; message: string}>) {
+  return (
+    <Column gap="lg" justify="flex-end" style={styles.message}>
+      <Column gap="xs">
+        <ThemedText variant="title" color="onHeader">
+          {title}
+        </ThemedText>
+        <ThemedText color="onHeaderSecondary">{message}</ThemedText>
+      </Column>
+      {children}
+    </Column>
+  );
+}
+
+interface HeroTitlesProps {
+  eyebrow: string;
+  title: string;
+  detail: string;
+  hasChevron?: boolean;
+}
+
+function HeroTitles({eyebrow, title, detail, hasChevron}: HeroTitlesProps) {
+  return (
+    <>
+      <Row gap="xs">
+        <ThemedText
+          variant="label"
+          color="onHeaderSecondary"
+          style={styles.eyebrow}>
+          {eyebrow}
+        </ThemedText>
+        {hasChevron && (
+          <Icon name="chevron-forward" size={14} color="onHeaderSecondary" />
+        )}
+      </Row>
+      <ThemedText variant="title" color="onHeader" style={styles.title}>
+        {title}
+      </ThemedText>
+      <ThemedText variant="caption" color="onHeaderSecondary">
+        {detail}
+      </ThemedText>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeleton: {height: RING_SIZES.compact, borderRadius: RADIUS.card},
+  message: {minHeight: RING_SIZES.compact},
+  // On a narrow phone, the summary wraps below the ring.
+  summary: {flexGrow: 1, flexBasis: 140},
+  eyebrow: {flexShrink: 1},
+  title: {fontSize: 26},
+  halfButton: {flexGrow: 1, minWidth: '45%'},
+});

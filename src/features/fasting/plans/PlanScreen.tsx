@@ -1,0 +1,185 @@
+import {router, useLocalSearchParams} from 'expo-router';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {Banner} from '@/components/Banner';
+import {Button} from '@/components/Button';
+import {Card, RowGroup} from '@/components/Card';
+import {HeaderStats} from '@/components/HeaderStats';
+import {IconTile} from '@/components/Icon';
+import {ListRow} from '@/components/ListRow';
+import {NotFoundScreen} from '@/components/NotFoundScreen';
+import {openPassage} from '@/components/openPassage';
+import {Screen} from '@/components/Screen';
+import {ScreenHeader} from '@/components/ScreenHeader';
+import {Section} from '@/components/Section';
+import {ThemedText} from '@/components/ThemedText';
+import {findPlan} from '@/content/plans/catalog';
+import type {FastPlan} from '@/content/plans/types';
+import {formatLocalDate} from '@/lib/dates/format';
+import {formatReference} from '@/lib/scripture/passage';
+import {useToday} from '@/services/ClockProvider';
+
+import {PLAN_APPEARANCE} from '../appearance';
+import {BulletList} from '../BulletList';
+import {useOpenFast} from '../data/useFasts';
+import {getArticleHref} from '../hrefs';
+import {getLentDates, getLentOpeningDate} from '../lent';
+import type {StartExtension} from '../start/startExtension';
+import {StartFastFlow} from '../start/StartFastFlow';
+import {PlanDayList} from './PlanDayList';
+
+export function PlanScreen({
+  startExtension,
+}: {
+  startExtension?: StartExtension;
+}) {
+  const {t} = useTranslation('fasting');
+  const {planId} = useLocalSearchParams<{planId: string}>();
+  const [isStarting, setIsStarting] = useState(false);
+  const plan = findPlan(planId);
+  if (!plan) return <NotFoundScreen />;
+
+  const {icon, tone} = PLAN_APPEARANCE[plan.id];
+  return (
+    <Screen
+      isHeaderScrolling
+      header={
+        <ScreenHeader
+          title={plan.title}
+          titleStyle="compact"
+          hasBackButton
+          actions={<IconTile name={icon} tone="header" />}
+          mountainHeight={90}>
+          <ThemedText color="onHeaderSecondary">{plan.summary}</ThemedText>
+          <HeaderStats
+            stats={[
+              {
+                value: t('dayCount', {count: plan.durationDays}),
+                label: t(`levels.${plan.level}`),
+              },
+              {value: t(`types.${plan.type}`), label: t('plan.typeLabel')},
+            ]}
+          />
+        </ScreenHeader>
+      }
+      footer={<PlanFooter plan={plan} onStart={() => setIsStarting(true)} />}>
+      <ThemedText variant="prose">{plan.description}</ThemedText>
+      {plan.id === 'lent' && <LentDatesBanner />}
+      <RowGroup>
+        <ListRow
+          icon="book"
+          tone={tone}
+          eyebrow={t('plan.basisLabel')}
+          title={formatReference(plan.scriptureBasis)}
+          onPress={() => openPassage(plan.scriptureBasis)}
+        />
+      </RowGroup>
+      <Section title={t('plan.rulesTitle')}>
+        <Card>
+          <BulletList items={plan.rules} tone={tone} />
+        </Card>
+        <Banner
+          icon="medkit"
+          message={t('safety.summary')}
+          action={{
+            label: t('safety.readMore'),
+            onPress: () => router.push(getArticleHref('safety')),
+          }}
+        />
+      </Section>
+      <Section title={t('plan.benefitsTitle')}>
+        <RowGroup>
+          {plan.benefits.map(({text, reference}) => (
+            <ListRow
+              key={reference}
+              title={text}
+              subtitle={formatReference(reference)}
+              onPress={() => openPassage(reference)}
+            />
+          ))}
+        </RowGroup>
+      </Section>
+      <PlanDayList plan={plan} />
+      <Section title={t('plan.articlesTitle')}>
+        <RowGroup>
+          <ListRow
+            icon="school"
+            tone="sky"
+            title={t('articles.preparing')}
+            onPress={() => router.push(getArticleHref('preparing'))}
+          />
+          {plan.type === 'daniel' && (
+            <ListRow
+              icon="leaf"
+              tone="emerald"
+              title={t('articles.danielFoods')}
+              onPress={() => router.push(getArticleHref('daniel-foods'))}
+            />
+          )}
+          <ListRow
+            icon="phone-portrait"
+            title={t('articles.nonFood')}
+            onPress={() =>
+              router.push(getArticleHref('fasting-without-giving-up-food'))
+            }
+          />
+        </RowGroup>
+      </Section>
+      {isStarting && (
+        <StartFastFlow
+          plan={plan}
+          extension={startExtension}
+          onClose={() => setIsStarting(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function PlanFooter({plan, onStart}: {plan: FastPlan; onStart(): void}) {
+  const {t} = useTranslation('fasting');
+  const {data: openFast} = useOpenFast();
+  const today = useToday();
+  const openingDate =
+    plan.id === 'lent' ? getLentOpeningDate(getLentDates(today)) : today;
+  if (openFast?.planId === plan.id) {
+    return (
+      <Button
+        label={t('plan.openTimer')}
+        icon="hourglass"
+        onPress={() => router.dismissTo('/fast')}
+      />
+    );
+  }
+  const isTooEarly = today < openingDate;
+  return (
+    <Button
+      label={
+        isTooEarly
+          ? t('lent.opensOn', {
+              date: formatLocalDate(openingDate, 'monthDayYear'),
+            })
+          : t('plan.start')
+      }
+      isDisabled={isTooEarly}
+      onPress={onStart}
+    />
+  );
+}
+
+function LentDatesBanner() {
+  const {t} = useTranslation('fasting');
+  const {ashWednesday, holySaturday} = getLentDates(useToday());
+  return (
+    <Banner
+      icon="calendar"
+      tone="primary"
+      title={t('lent.dates', {
+        first: formatLocalDate(ashWednesday, 'monthDay'),
+        last: formatLocalDate(holySaturday, 'monthDayYear'),
+      })}
+      message={t('lent.datesMessage')}
+    />
+  );
+}

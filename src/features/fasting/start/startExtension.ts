@@ -1,0 +1,13 @@
+import type {ReactNode} from 'react';
+
+import type {FastPlan} from '@/content/plans/types';
+
+import type {Fast} from '../types';
+
+/** The part of the start sheet that another feature supplies through the route. */
+export interface StartExtension {
+  renderFields(plan: FastPlan): ReactNode;
+  hasUnsavedText: boolean;
+  /** Runs just before the fast is stored. Null keeps the sheet open, for an error in the fields. */
+  prepare(): Promise<Pick<Fast, 'isShared' | 'feedMessage' | 'userId'> | null>;
+}
