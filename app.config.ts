@@ -7,6 +7,7 @@ const APPLICATION_ID = 'app.horeb.fasting';
 /** Permissions that the Expo template or a native library declares and the app never uses. */
 const UNUSED_ANDROID_PERMISSIONS = [
   'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.READ_MEDIA_IMAGES',
   'android.permission.WRITE_EXTERNAL_STORAGE',
   'android.permission.SYSTEM_ALERT_WINDOW',
   // Remote push, declared by firebase-messaging through expo-notifications.
