@@ -38,10 +38,8 @@ for (const reference of [
 ]) {
   test(`chapter ${reference}`, async ({page}) => {
     await openApp(page, `/passage/${reference}`);
-    await getVerse(
-      page,
-      reference.match(/^\w+\.\d+\.(\d+)/)?.[1] ?? 1,
-    ).waitFor();
+    const firstVerse = reference.split(/[.-]/)[2] ?? 1;
+    await expect(getVerse(page, firstVerse)).toBeInViewport();
     await captureScreen(page, `bible/reader-${reference}`);
   });
 }

@@ -7,7 +7,7 @@ export const bible = {
     continueReading: 'Continue reading',
     startReading: 'A good place to start',
     streak: '{{dayCount}}-day streak',
-    noStreak: 'Start a streak',
+    streakTitle: 'Streak',
     readingPlans: 'Reading plans',
   },
   jump: {

@@ -1,4 +1,5 @@
 import {useLocalSearchParams} from 'expo-router';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Column} from '@/components/Layout';
@@ -20,11 +21,13 @@ import {ChapterPicker} from './ChapterPicker';
 function BookContent({book}: {book: BookId}) {
   const {t} = useTranslation('bible');
   const [position] = useSetting(READING_POSITION_SETTING);
+  const [chapter, setChapter] = useState<number | null>(null);
   const {name, section, chapterCount} = getBook(book);
   const readCount = useReadChapters(book).data?.length ?? 0;
   const progressLabel = t('books.readCount', {readCount, chapterCount});
   return (
     <Screen
+      key={chapter}
       header={
         <ScreenHeader
           eyebrow={t(`books.sections.${section}`)}
@@ -43,7 +46,13 @@ function BookContent({book}: {book: BookId}) {
           </Column>
         </ScreenHeader>
       }>
-      <ChapterPicker book={book} position={position} onChoose={resumeReading} />
+      <ChapterPicker
+        book={book}
+        chapter={chapter}
+        onChangeChapter={setChapter}
+        position={position}
+        onChoose={resumeReading}
+      />
     </Screen>
   );
 }

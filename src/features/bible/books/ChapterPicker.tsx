@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 
@@ -58,6 +57,9 @@ function VerseGrid({chapter, onPress}: VerseGridProps) {
 
 interface ChapterPickerProps {
   book: BookId;
+  /** The chapter whose verses are shown. The parent holds it, to reset its scroll position. */
+  chapter: number | null;
+  onChangeChapter(chapter: number | null): void;
   /** Its chapter is outlined if it lies in `book`. */
   position: ChapterReference | null;
   /** `verse` is 1 if the user chose only a chapter. */
@@ -65,10 +67,15 @@ interface ChapterPickerProps {
 }
 
 /** The chapters of a book and then, if the user has turned that step on, the verses of one. */
-export function ChapterPicker({book, position, onChoose}: ChapterPickerProps) {
+export function ChapterPicker({
+  book,
+  chapter,
+  onChangeChapter,
+  position,
+  onChoose,
+}: ChapterPickerProps) {
   const {t} = useTranslation('bible');
   const [hasVerseStep, setHasVerseStep] = useSetting(VERSE_STEP_SETTING);
-  const [chapter, setChapter] = useState<number | null>(null);
   const readChapters = new Set(useReadChapters(book).data);
 
   if (chapter !== null) {
@@ -79,7 +86,7 @@ export function ChapterPicker({book, position, onChoose}: ChapterPickerProps) {
           icon="arrow-back"
           variant="tinted"
           isCompact
-          onPress={() => setChapter(null)}
+          onPress={() => onChangeChapter(null)}
           style={{alignSelf: 'flex-start'}}
         />
         <VerseGrid
@@ -113,7 +120,7 @@ export function ChapterPicker({book, position, onChoose}: ChapterPickerProps) {
         cells={cells}
         onPress={number =>
           hasVerseStep
-            ? setChapter(number)
+            ? onChangeChapter(number)
             : onChoose({book, chapter: number, verse: 1})
         }
       />

@@ -21,7 +21,8 @@ export function PassagePickerSheet({
 }: PassagePickerSheetProps) {
   const {t} = useTranslation('bible');
   const [book, setBook] = useState<BookId | null>(position.book);
-  // The keys reset the scroll position between the two steps.
+  const [chapter, setChapter] = useState<number | null>(null);
+  // The keys reset the scroll position between the steps.
   if (book === null) {
     return (
       <Sheet key="books" title={t('books.pickerTitle')} onClose={onClose}>
@@ -33,14 +34,22 @@ export function PassagePickerSheet({
     );
   }
   return (
-    <Sheet key="chapters" title={getBook(book).name} onClose={onClose}>
-      <Button
-        label={t('books.allBooks')}
-        icon="library-outline"
-        variant="tinted"
-        onPress={() => setBook(null)}
+    <Sheet key={chapter} title={getBook(book).name} onClose={onClose}>
+      {chapter === null && (
+        <Button
+          label={t('books.allBooks')}
+          icon="library-outline"
+          variant="tinted"
+          onPress={() => setBook(null)}
+        />
+      )}
+      <ChapterPicker
+        book={book}
+        chapter={chapter}
+        onChangeChapter={setChapter}
+        position={position}
+        onChoose={onChoose}
       />
-      <ChapterPicker book={book} position={position} onChoose={onChoose} />
     </Sheet>
   );
 }

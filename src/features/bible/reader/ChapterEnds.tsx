@@ -6,7 +6,6 @@ import {Icon} from '@/components/Icon';
 import {Column, Row} from '@/components/Layout';
 import {ThemedText} from '@/components/ThemedText';
 import {
-  getBook,
   getNextChapter,
   getPreviousChapter,
   type ChapterReference,
@@ -16,7 +15,7 @@ import {FONTS} from '@/styles/typography';
 import {useTheme} from '@/styles/useTheme';
 
 import {useReadChapters} from '../habit/useChapterReads';
-import {formatChapter} from '../text/verseRanges';
+import {formatChapter, getChapterBookName} from '../text/verseRanges';
 
 export function ChapterTitle({chapter}: {chapter: ChapterReference}) {
   return (
@@ -26,7 +25,7 @@ export function ChapterTitle({chapter}: {chapter: ChapterReference}) {
       aria-label={formatChapter(chapter)}
       style={styles.title}>
       <ThemedText variant="overline" color="textTertiary" isCentered>
-        {getBook(chapter.book).name}
+        {getChapterBookName(chapter)}
       </ThemedText>
       <ThemedText variant="display" isCentered style={styles.chapterNumber}>
         {chapter.chapter}
@@ -94,7 +93,7 @@ export function ChapterFooter({chapter, onOpenChapter}: ChapterFooterProps) {
 const styles = StyleSheet.create({
   title: {paddingTop: SPACING.xxl, paddingBottom: SPACING.md},
   chapterNumber: {fontFamily: FONTS.serif, fontSize: 48, lineHeight: 60},
-  footer: {padding: SPACING.xxl},
+  footer: {paddingVertical: SPACING.xxl},
   ruleRow: {minHeight: 20},
   rule: {flex: 1, height: 1},
   button: {flexGrow: 1, maxWidth: '100%'},

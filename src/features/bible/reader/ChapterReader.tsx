@@ -159,7 +159,7 @@ export function ChapterReader({
           chapter={chapter}
           language={translation.language}
           typesetting={typesetting}
-          initialVerse={position.verse}
+          topVerse={position.verse}
           followedVerse={spokenVerse}
           scrollFraction={scrollFraction}
           hasSelectionBar={selectedVerses.length > 0}

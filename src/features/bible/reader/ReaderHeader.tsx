@@ -1,7 +1,7 @@
 import {router} from 'expo-router';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import Animated, {
   useAnimatedStyle,
   type SharedValue,
@@ -19,12 +19,14 @@ import {CONTENT_COLUMN, RADIUS, SPACING} from '@/styles/tokens';
 import {useTheme} from '@/styles/useTheme';
 
 import {PassagePickerSheet} from '../books/PassagePickerSheet';
-import {formatChapter} from '../text/verseRanges';
+import {formatChapter, getChapterBookName} from '../text/verseRanges';
 import {TranslationPickerSheet} from '../translations/TranslationPickerSheet';
 import {useChosenTranslation} from '../translations/useTranslations';
 import {PreferencesSheet} from './preferences/PreferencesSheet';
 
 const MAX_FONT_SCALE = 1.2;
+/** On a narrower screen the search button would leave no room for the book's name. */
+const MIN_WIDTH_FOR_SEARCH = 360;
 
 interface ReaderHeaderProps {
   position: VerseReference;
@@ -45,6 +47,7 @@ export function ReaderHeader({
   const {t} = useTranslation(['bible', 'common']);
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
+  const {width} = useWindowDimensions();
   const {translation} = useChosenTranslation();
   const [openSheet, setOpenSheet] = useState<
     'passage' | 'translation' | 'preferences' | null
@@ -78,10 +81,12 @@ export function ReaderHeader({
             <ThemedText
               variant="label"
               numberOfLines={1}
-              ellipsizeMode="middle"
               maxFontSizeMultiplier={MAX_FONT_SCALE}
               style={styles.shrinking}>
-              {formatChapter(position)}
+              {getChapterBookName(position)}
+            </ThemedText>
+            <ThemedText variant="label" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+              {position.chapter}
             </ThemedText>
             <Icon name="chevron-down" size={14} color="text" />
           </Touchable>
@@ -109,12 +114,14 @@ export function ReaderHeader({
           isDisabled={!onToggleSpeech}
           onPress={() => onToggleSpeech?.()}
         />
-        <IconButton
-          label={t('home.search')}
-          icon="search"
-          color="text"
-          onPress={() => router.push('/bible-search')}
-        />
+        {width >= MIN_WIDTH_FOR_SEARCH && (
+          <IconButton
+            label={t('home.search')}
+            icon="search"
+            color="text"
+            onPress={() => router.push('/bible-search')}
+          />
+        )}
         <IconButton
           label={t('reader.preferences')}
           icon="text"

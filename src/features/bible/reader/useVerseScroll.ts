@@ -1,7 +1,6 @@
-import type {FlashListRef} from '@shopify/flash-list';
-import {useEffect, useEffectEvent, useRef, useState} from 'react';
-import type {NativeScrollEvent, NativeSyntheticEvent} from 'react-native';
-import {useReducedMotion, type SharedValue} from 'react-native-reanimated';
+import {useEffect, useEffectEvent, useRef, type RefObject} from 'react';
+import type {ScrollView} from 'react-native';
+import {useReducedMotion} from 'react-native-reanimated';
 
 import {
   findVerseAt,
@@ -14,77 +13,65 @@ const SCROLL_REST_MS = 200;
 const CONTEXT_LINE_COUNT = 1.5;
 
 export interface VerseScrollOptions {
-  /** Read once, when the list has loaded. */
-  initialVerse: number;
+  /** The list returns to it when a row above it is laid out, as on opening or a change of font. */
+  topVerse: number;
   /** The list scrolls to each new value. */
   followedVerse: number | null;
-  /** Receives the scroll position, from 0 to 1. */
-  scrollFraction: SharedValue<number>;
   /** Called with the top verse when scrolling comes to rest. */
   onScrollToVerse(verse: number): void;
 }
 
-/** Converts between verse numbers and the scroll offset of a FlashList of `rows`. */
+/** Converts between verse numbers and the scroll offset, from the measured height of each row. */
 export function useVerseScroll(
+  scrollViewRef: RefObject<ScrollView | null>,
   rows: ChapterRow[],
   lineHeight: number,
-  options: VerseScrollOptions,
+  {topVerse, followedVerse, onScrollToVerse}: VerseScrollOptions,
 ) {
-  const {initialVerse, followedVerse, scrollFraction, onScrollToVerse} =
-    options;
-  const listRef = useRef<FlashListRef<ChapterRow>>(null);
+  const rowHeights = useRef<number[]>([]);
   const restTimeoutId = useRef<ReturnType<typeof setTimeout>>(undefined);
-  const [isPositioned, setIsPositioned] = useState(initialVerse <= 1);
   const isMotionReduced = useReducedMotion();
   const contextHeight = lineHeight * CONTEXT_LINE_COUNT;
+  const topRowIndex = locateVerse(rows, topVerse)?.rowIndex ?? 0;
 
+  /** Does nothing until every row up to that of `verse` has been measured. */
   function scrollToVerse(verse: number, animated: boolean) {
-    const list = listRef.current;
     const location = locateVerse(rows, verse);
-    const layout = location && list?.getLayout(location.rowIndex);
-    if (!list || !layout) return;
-    const verseTop = layout.y + layout.height * location.fraction;
-    list.scrollToOffset({
-      offset: Math.max(0, list.getFirstItemOffset() + verseTop - contextHeight),
-      animated,
-    });
+    if (!location) return;
+    let verseTop = 0;
+    for (let index = 0; index <= location.rowIndex; index++) {
+      const height = rowHeights.current[index];
+      if (height === undefined) return;
+      verseTop += height * (index < location.rowIndex ? 1 : location.fraction);
+    }
+    const y = verse === 1 ? 0 : Math.max(0, verseTop - contextHeight);
+    scrollViewRef.current?.scrollTo({y, animated});
   }
 
-  async function handleLoad() {
-    const location = isPositioned ? null : locateVerse(rows, initialVerse);
-    if (location) {
-      // A row's layout is an estimate until the row has been on screen.
-      await listRef.current?.scrollToIndex({index: location.rowIndex});
-      scrollToVerse(initialVerse, false);
-    }
-    setIsPositioned(true);
+  function setRowHeight(rowIndex: number, height: number) {
+    // A screen that is covered by another can report a height of 0.
+    if (height === 0 || rowHeights.current[rowIndex] === height) return;
+    rowHeights.current[rowIndex] = height;
+    if (topVerse > 1 && rowIndex <= topRowIndex) scrollToVerse(topVerse, false);
   }
 
   function reportTopVerse(offsetY: number) {
-    const list = listRef.current;
-    if (!list) return;
     // Slightly below where scrollToVerse puts a verse, so that reopening a position keeps it.
-    const probeY = offsetY - list.getFirstItemOffset() + contextHeight + 4;
+    let remainingHeight = offsetY > 0 ? offsetY + contextHeight + 2 : 0;
     for (const [index, row] of rows.entries()) {
-      const layout = list.getLayout(index);
-      if (layout && probeY < layout.y + layout.height) {
-        onScrollToVerse(findVerseAt(row, (probeY - layout.y) / layout.height));
+      const height = rowHeights.current[index] ?? 0;
+      if (remainingHeight < height) {
+        onScrollToVerse(findVerseAt(row, remainingHeight / height));
         return;
       }
+      remainingHeight -= height;
     }
   }
 
-  function handleScroll({
-    nativeEvent: {contentOffset, contentSize, layoutMeasurement},
-  }: NativeSyntheticEvent<NativeScrollEvent>) {
-    const maxOffset = Math.max(
-      1,
-      contentSize.height - layoutMeasurement.height,
-    );
-    scrollFraction.set(Math.min(1, Math.max(0, contentOffset.y / maxOffset)));
+  function setScrollOffset(offsetY: number) {
     clearTimeout(restTimeoutId.current);
     restTimeoutId.current = setTimeout(
-      () => reportTopVerse(contentOffset.y),
+      () => reportTopVerse(offsetY),
       SCROLL_REST_MS,
     );
   }
@@ -96,13 +83,7 @@ export function useVerseScroll(
     if (followedVerse !== null) followVerse(followedVerse);
   }, [followedVerse]);
 
-  useEffect(
-    () => () => {
-      clearTimeout(restTimeoutId.current);
-      scrollFraction.set(0);
-    },
-    [scrollFraction],
-  );
+  useEffect(() => () => clearTimeout(restTimeoutId.current), []);
 
-  return {listRef, isPositioned, handleLoad, handleScroll};
+  return {topRowIndex, setRowHeight, setScrollOffset};
 }

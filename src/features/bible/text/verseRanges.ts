@@ -19,6 +19,11 @@ export function formatChapter(chapter: ChapterReference): string {
   return formatReference(serializeChapter(chapter));
 }
 
+/** Returns `formatChapter` without the number, such as "Psalm". */
+export function getChapterBookName(chapter: ChapterReference): string {
+  return formatChapter(chapter).replace(/ \d+$/, '');
+}
+
 /** Returns the OSIS string of the smallest range that holds all of `verses`. */
 export function serializeVerses(
   {book, chapter}: ChapterReference,

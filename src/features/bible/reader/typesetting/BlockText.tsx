@@ -6,11 +6,15 @@ import {MAX_SCALED_FONT_SIZE} from '@/styles/typography';
 
 import {getLineHeight, READER_FONTS} from '../preferences/readerPreferences';
 import {splitWords, type HeadingBlock, type TextBlock} from './chapterRows';
-import {FootnoteMarker, RunSpan, type Typesetting} from './RunSpan';
+import {
+  FootnoteMarker,
+  RunSpan,
+  VerseNumber,
+  type Typesetting,
+} from './RunSpan';
 
-const POETRY_INDENT = 20;
-/** Deeper than the second indent level, so that a wrapped line does not look like a new one. */
-const HANGING_INDENT = 44;
+const GUTTER_WIDTH = 22;
+const POETRY_INDENT = 15;
 
 interface BlockProps<Block> {
   block: Block;
@@ -38,26 +42,34 @@ function ScriptureText({
   );
 }
 
-/** Text has no first-line indent, so each word is a flex item and the first one is pulled into the padding. */
+/**
+ * Text has no first-line indent, so each word is a flex item. The first item is a gutter for the
+ * verse number, which is pulled into the padding that indents the wrapped lines.
+ */
 function PoetryLine({
-  block,
+  block: {indent, runs},
   typesetting,
 }: BlockProps<Extract<TextBlock, {type: 'poetry'}>>) {
-  const firstLineIndent = block.indent * POETRY_INDENT;
-  const wrappedIndent = Math.max(
-    HANGING_INDENT,
-    firstLineIndent + POETRY_INDENT,
+  const wrappedIndent = GUTTER_WIDTH + Math.max(2, indent + 1) * POETRY_INDENT;
+  const [firstRun] = runs;
+  const words = splitWords(
+    runs.map(run => (run === firstRun ? {...run, isVerseStart: false} : run)),
   );
   return (
     <View style={[styles.poetryLine, {paddingLeft: wrappedIndent}]}>
-      {splitWords(block.runs).map((runs, wordIndex) => (
-        <ScriptureText
-          key={wordIndex}
-          typesetting={typesetting}
-          style={
-            wordIndex === 0 && {marginLeft: firstLineIndent - wrappedIndent}
-          }>
-          {runs.map((run, runIndex) => (
+      <ScriptureText
+        typesetting={typesetting}
+        style={{
+          marginLeft: -wrappedIndent,
+          minWidth: GUTTER_WIDTH + indent * POETRY_INDENT,
+        }}>
+        {firstRun?.isVerseStart && (
+          <VerseNumber verse={firstRun.verse} typesetting={typesetting} />
+        )}
+      </ScriptureText>
+      {words.map((wordRuns, wordIndex) => (
+        <ScriptureText key={wordIndex} typesetting={typesetting}>
+          {wordRuns.map((run, runIndex) => (
             <RunSpan
               key={runIndex}
               // A phone may leave a trailing space out of a Text's width, but never a no-break space.
@@ -130,6 +142,8 @@ const styles = StyleSheet.create({
   poetryLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    // Poetry wraps sooner than prose, so it takes part of the right margin.
+    marginRight: -SPACING.md,
     pointerEvents: 'box-none',
   },
   sectionHeading: {paddingTop: SPACING.xxl, paddingBottom: SPACING.sm},

@@ -106,6 +106,11 @@ export function FootnoteMarker({verse, typesetting}: PartProps) {
   );
 }
 
+function OmissionNote({footnotes}: Pick<TextRun, 'footnotes'>) {
+  const {t} = useTranslation('bible');
+  return `[${footnotes.join(' ') || t('reader.omitted')}]`;
+}
+
 interface RunSpanProps {
   run: TextRun;
   typesetting: Typesetting;
@@ -113,12 +118,8 @@ interface RunSpanProps {
 
 /** A run with its verse number and footnote marker, for use inside a Text. */
 export function RunSpan({run, typesetting}: RunSpanProps) {
-  const {t} = useTranslation('bible');
   const {verse, footnotes} = run;
   const state = typesetting.getVerseState(verse);
-  const text = run.isOmitted
-    ? `[${footnotes.join(' ') || t('reader.omitted')}]${run.text}`
-    : run.text;
   return (
     <>
       {run.isVerseStart && (
@@ -128,7 +129,8 @@ export function RunSpan({run, typesetting}: RunSpanProps) {
         suppressHighlighting
         onPress={() => typesetting.onPressVerse?.(verse)}
         style={getRunStyle(run, state, typesetting)}>
-        {text}
+        {run.isOmitted && <OmissionNote footnotes={footnotes} />}
+        {run.text}
       </TextSpan>
       {footnotes.length > 0 && !run.isOmitted && (
         <FootnoteMarker verse={verse} typesetting={typesetting} />

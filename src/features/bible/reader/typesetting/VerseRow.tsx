@@ -1,8 +1,9 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {shallow} from 'zustand/shallow';
 
 import {Touchable} from '@/components/Touchable';
-import {RADIUS} from '@/styles/tokens';
 
 import type {Chapter} from '../../text/chapter';
 import {getLineHeight} from '../preferences/readerPreferences';
@@ -61,52 +62,78 @@ function VerseControl({
   );
 }
 
-export function VerseRow(props: VerseRowProps) {
-  const {row, typesetting} = props;
+/** Marks the verses of the opened passage with a rule in the margin. */
+function PassageRule({row, typesetting}: VerseRowProps) {
   const {preferences, theme, getVerseState} = typesetting;
-  const passageExtents = row.extents.filter(
+  const extents = row.extents.filter(
     extent => getVerseState(extent.verse).isInPassage,
   );
-  const passageStart = passageExtents[0];
-  const passageEnd = passageExtents.at(-1);
-  const paddingTop = row.hasSpaceAbove ? getLineHeight(preferences) / 2 : 0;
+  const [first] = extents;
+  const last = extents.at(-1);
+  if (!first || !last) {
+    return null;
+  }
+  const halfLine = getLineHeight(preferences) / 2;
+  const continuesRule =
+    !first.isVerseStart || getVerseState(first.verse - 1).isInPassage;
+  // The rule covers the whole line in which a verse starts or ends, and the gap between two rows.
+  const extendsUp =
+    first.startFraction > 0 || (continuesRule && row.hasSpaceAbove);
   return (
-    <View style={{paddingTop}}>
-      <View>
-        {row.extents
-          .filter(extent => extent.isVerseStart)
-          .map(extent => (
-            <VerseControl key={extent.verse} extent={extent} {...props} />
-          ))}
-        {passageStart && passageEnd && (
-          <View
-            style={[
-              styles.passageRule,
-              getExtentStyle(
-                passageStart.startFraction,
-                passageEnd.endFraction,
-              ),
-              {backgroundColor: theme.colors.primary},
-            ]}
-          />
-        )}
-        <View aria-hidden style={styles.text}>
-          {row.blocks.map((block, index) => (
-            <BlockText key={index} block={block} typesetting={typesetting} />
-          ))}
-        </View>
-      </View>
-    </View>
+    <View
+      style={[
+        styles.passageRule,
+        getExtentStyle(first.startFraction, last.endFraction),
+        {backgroundColor: theme.colors.primary},
+        extendsUp && {marginTop: -halfLine},
+        last.endFraction < 1 && {marginBottom: -halfLine},
+      ]}
+    />
   );
 }
 
+/** A tap or a spoken verse renders only the rows whose verses changed state. */
+function arePropsEqual(previous: VerseRowProps, next: VerseRowProps): boolean {
+  return (
+    previous.row === next.row &&
+    previous.language === next.language &&
+    previous.typesetting.preferences === next.typesetting.preferences &&
+    previous.typesetting.theme === next.typesetting.theme &&
+    next.row.extents.every(({verse}) =>
+      shallow(
+        previous.typesetting.getVerseState(verse),
+        next.typesetting.getVerseState(verse),
+      ),
+    )
+  );
+}
+
+export const VerseRow = memo(function VerseRow(props: VerseRowProps) {
+  const {row, typesetting} = props;
+  const halfLine = getLineHeight(typesetting.preferences) / 2;
+  return (
+    <View style={row.hasSpaceAbove && {marginTop: halfLine}}>
+      {row.extents
+        .filter(extent => extent.isVerseStart)
+        .map(extent => (
+          <VerseControl key={extent.verse} extent={extent} {...props} />
+        ))}
+      <PassageRule {...props} />
+      <View aria-hidden style={styles.text}>
+        {row.blocks.map((block, index) => (
+          <BlockText key={index} block={block} typesetting={typesetting} />
+        ))}
+      </View>
+    </View>
+  );
+}, arePropsEqual);
+
 const styles = StyleSheet.create({
-  control: {position: 'absolute', left: 0, right: 0, minHeight: 8},
+  control: {position: 'absolute', left: 0, right: 0},
   passageRule: {
     position: 'absolute',
     left: -13,
     width: 3,
-    borderRadius: RADIUS.pill,
     opacity: 0.55,
   },
   text: {pointerEvents: 'box-none'},

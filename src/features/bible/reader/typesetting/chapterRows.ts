@@ -20,15 +20,30 @@ export interface TextRow {
   hasSpaceAbove: boolean;
 }
 
-export type ChapterRow = HeadingBlock | TextRow;
+export type ChapterRow = {type: 'title'} | HeadingBlock | TextRow;
 
-/** Bounds the error of a VerseExtent and the cost of one row. Reina-Valera has one paragraph per chapter. */
+/** Bounds the error of a VerseExtent. Reina-Valera has one paragraph per chapter. */
 const MAX_PARAGRAPH_LENGTH = 1200;
 const TARGET_PART_LENGTH = 600;
 const SENTENCE_END = /[.?!][”’»)]*\s*$/;
 
+const VERSE_NUMBER_LENGTH = 2;
+const MIN_OMISSION_LENGTH = 40;
+
+function isTextRow(row: ChapterRow | undefined): row is TextRow {
+  return row?.type === 'prose' || row?.type === 'poetry';
+}
+
+/** Includes what is printed besides the text: the verse number, and the note of an omitted verse. */
+function getPrintedLength(run: TextRun): number {
+  const textLength = run.isOmitted
+    ? Math.max(MIN_OMISSION_LENGTH, run.footnotes.join(' ').length)
+    : run.text.length;
+  return textLength + (run.isVerseStart ? VERSE_NUMBER_LENGTH : 0);
+}
+
 function countCharacters(runs: readonly TextRun[]): number {
-  return runs.reduce((count, run) => count + run.text.length, 0);
+  return runs.reduce((count, run) => count + getPrintedLength(run), 0);
 }
 
 /** Splits a long paragraph between verses, at a sentence's end where one is near. */
@@ -58,9 +73,10 @@ function calculateExtents(blocks: readonly TextBlock[]): VerseExtent[] {
   const totalLength = Math.max(1, countCharacters(runs));
   const extents: VerseExtent[] = [];
   let offset = 0;
-  for (const {verse, isVerseStart, text} of runs) {
+  for (const run of runs) {
+    const {verse, isVerseStart} = run;
     const startFraction = offset / totalLength;
-    offset += text.length;
+    offset += getPrintedLength(run);
     const lastExtent = extents.at(-1);
     if (lastExtent?.verse === verse) continue;
     if (lastExtent) lastExtent.endFraction = startFraction;
@@ -69,11 +85,11 @@ function calculateExtents(blocks: readonly TextBlock[]): VerseExtent[] {
   return extents;
 }
 
-/** Returns the items of the reader's list: a heading, a paragraph, or the poetry lines of one verse. */
+/** Returns the items of the reader's list: the title, then each heading, paragraph and verse of poetry. */
 export function buildChapterRows(
   blocks: readonly ChapterBlock[],
 ): ChapterRow[] {
-  const rows: ChapterRow[] = [];
+  const rows: ChapterRow[] = [{type: 'title'}];
   let isAfterBreak = false;
   for (const block of blocks) {
     const lastRow = rows.at(-1);
@@ -85,7 +101,7 @@ export function buildChapterRows(
           type: 'prose',
           blocks: [{type: 'paragraph', runs}],
           extents: [],
-          hasSpaceAbove: (rows.at(-1)?.type ?? 'heading') !== 'heading',
+          hasSpaceAbove: isTextRow(rows.at(-1)),
         });
       }
     } else if (block.type !== 'stanzaBreak') {
@@ -106,9 +122,7 @@ export function buildChapterRows(
     isAfterBreak = block.type === 'stanzaBreak';
   }
   return rows.map(row =>
-    row.type === 'heading'
-      ? row
-      : {...row, extents: calculateExtents(row.blocks)},
+    isTextRow(row) ? {...row, extents: calculateExtents(row.blocks)} : row,
   );
 }
 
@@ -119,7 +133,7 @@ export function locateVerse(
 ): {rowIndex: number; fraction: number} | null {
   for (const [rowIndex, row] of rows.entries()) {
     const extent =
-      row.type !== 'heading' && row.extents.find(item => item.verse === verse);
+      isTextRow(row) && row.extents.find(item => item.verse === verse);
     if (extent) return {rowIndex, fraction: extent.startFraction};
   }
   return null;
@@ -127,6 +141,7 @@ export function locateVerse(
 
 /** Returns the verse that lies `fraction` of the way down `row`. */
 export function findVerseAt(row: ChapterRow, fraction: number): number {
+  if (row.type === 'title') return 1;
   if (row.type === 'heading') return row.verse;
   const extent = row.extents.find(item => fraction < item.endFraction);
   return (extent ?? row.extents.at(-1))?.verse ?? 1;

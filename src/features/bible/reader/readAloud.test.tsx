@@ -1,0 +1,107 @@
+import {act, screen} from '@testing-library/react-native';
+import * as Speech from 'expo-speech';
+
+import {Button} from '@/components/Button';
+import {useAudioFocus} from '@/services/audioFocus';
+import {createTestServices} from '@test/fakes/createTestServices';
+import {selectVerses} from '@test/reader';
+import {pressControl, renderApp, storeSetting} from '@test/renderApp';
+
+import {TRANSLATION_SETTING} from '../translations/translation';
+
+jest.mock('expo-speech', () => ({speak: jest.fn(), stop: jest.fn()}));
+
+beforeEach(() => {
+  Speech.speak.mockClear();
+  Speech.stop.mockClear();
+});
+
+function getUtterance() {
+  const [text, options] = Speech.speak.mock.lastCall;
+  return {text, ...options};
+}
+
+function finishUtterance() {
+  return act(async () => getUtterance().onDone());
+}
+
+function OtherPlayer({onFocusLost}) {
+  const requestFocus = useAudioFocus(onFocusLost);
+  return <Button label="Play other audio" onPress={requestFocus} />;
+}
+
+test('speaks each verse in turn and ends with the chapter', async () => {
+  await renderApp({url: '/passage/Ps.117'});
+
+  await pressControl('Read aloud');
+  await finishUtterance();
+  await finishUtterance();
+
+  expect(Speech.speak.mock.calls.map(([text]) => text)).toEqual([
+    expect.stringMatching(/^Praise Yahweh/),
+    expect.stringMatching(/^For his loving kindness/),
+  ]);
+  expect(screen.getByRole('button', {name: 'Read aloud'})).toBeVisible();
+});
+
+test('starts at the selected verse and skips an omitted one', async () => {
+  await renderApp({url: '/passage/Acts.8.36'});
+  await selectVerses(37);
+
+  await pressControl('Read aloud');
+
+  expect(getUtterance().text).toMatch(/^He commanded the chariot/);
+});
+
+test('speaks in the language of the translation', async () => {
+  const services = createTestServices();
+  services.mediaStore.install('bibles/rv1909.sqlite');
+  await storeSetting(TRANSLATION_SETTING, 'rv1909');
+  await renderApp({url: '/passage/Ps.117', services});
+
+  await pressControl('Read aloud');
+
+  expect(getUtterance().language).toBe('es');
+});
+
+test('ignores an utterance that finishes after the stop', async () => {
+  await renderApp({url: '/passage/Ps.117'});
+  await pressControl('Read aloud');
+
+  await pressControl('Stop reading aloud');
+  await finishUtterance();
+
+  expect(Speech.speak).toHaveBeenCalledTimes(1);
+});
+
+test('stops when the reader loses focus', async () => {
+  await renderApp({url: '/bible/read/Ps.117'});
+  await pressControl('Read aloud');
+
+  await pressControl('Home', 'tab');
+
+  expect(Speech.stop).toHaveBeenCalledTimes(1);
+});
+
+test('takes the audio focus and gives it back', async () => {
+  const onFocusLost = jest.fn();
+  await renderApp({
+    url: '/passage/Ps.117',
+    accessory: <OtherPlayer onFocusLost={onFocusLost} />,
+  });
+
+  await pressControl('Read aloud');
+  await pressControl('Play other audio');
+
+  expect(onFocusLost).toHaveBeenCalledTimes(1);
+  expect(Speech.stop).toHaveBeenCalledTimes(1);
+});
+
+test('a speech error points to the phone’s voices', async () => {
+  await renderApp({url: '/passage/Ps.117'});
+  await pressControl('Read aloud');
+
+  await act(async () => getUtterance().onError(new Error('no voice')));
+
+  expect(screen.getByText(/could not read this aloud/)).toBeVisible();
+});
