@@ -47,6 +47,7 @@ export const bible = {
     bookmarked: 'Bookmarked',
     highlighted: 'Highlighted {{color}}',
     omitted: 'This translation has no text for this verse.',
+    goToChapter: 'Go to {{chapter}}',
     previousChapter: 'Previous chapter, {{chapter}}',
     nextChapter: 'Next chapter, {{chapter}}',
     chapterRead: '{{chapter}} marked as read',

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {Button} from '@/components/Button';
-import {Icon} from '@/components/Icon';
+import {Button, IconButton} from '@/components/Button';
+import {Icon, type IconName} from '@/components/Icon';
 import {Column, Row} from '@/components/Layout';
 import {ThemedText} from '@/components/ThemedText';
 import {
@@ -17,29 +17,54 @@ import {useTheme} from '@/styles/useTheme';
 import {useReadChapters} from '../habit/useChapterReads';
 import {formatChapter, getChapterBookName} from '../text/verseRanges';
 
-export function ChapterTitle({chapter}: {chapter: ChapterReference}) {
-  return (
-    <View
-      accessible
-      role="heading"
-      aria-label={formatChapter(chapter)}
-      style={styles.title}>
-      <ThemedText variant="overline" color="textTertiary" isCentered>
-        {getChapterBookName(chapter)}
-      </ThemedText>
-      <ThemedText variant="display" isCentered style={styles.chapterNumber}>
-        {chapter.chapter}
-      </ThemedText>
-    </View>
-  );
-}
-
-interface ChapterFooterProps {
+interface ChapterEndProps {
   chapter: ChapterReference;
   onOpenChapter(chapter: ChapterReference): void;
 }
 
-export function ChapterFooter({chapter, onOpenChapter}: ChapterFooterProps) {
+export function ChapterTitle({chapter, onOpenChapter}: ChapterEndProps) {
+  const {t} = useTranslation('bible');
+
+  function renderArrow(target: ChapterReference | null, icon: IconName) {
+    return (
+      <View style={styles.arrow}>
+        {target && (
+          <IconButton
+            label={t('reader.goToChapter', {chapter: formatChapter(target)})}
+            icon={icon}
+            color="textTertiary"
+            onPress={() => onOpenChapter(target)}
+          />
+        )}
+      </View>
+    );
+  }
+
+  return (
+    <Row style={styles.title}>
+      {renderArrow(getPreviousChapter(chapter), 'chevron-back')}
+      <Column
+        accessible
+        role="heading"
+        aria-label={formatChapter(chapter)}
+        isFlexible>
+        <ThemedText
+          variant="overline"
+          color="textTertiary"
+          maxFontSizeMultiplier={1.4}
+          isCentered>
+          {getChapterBookName(chapter)}
+        </ThemedText>
+        <ThemedText variant="display" isCentered style={styles.chapterNumber}>
+          {chapter.chapter}
+        </ThemedText>
+      </Column>
+      {renderArrow(getNextChapter(chapter), 'chevron-forward')}
+    </Row>
+  );
+}
+
+export function ChapterFooter({chapter, onOpenChapter}: ChapterEndProps) {
   const {t} = useTranslation('bible');
   const {colors} = useTheme();
   const isRead = useReadChapters(chapter.book).data?.includes(chapter.chapter);
@@ -92,6 +117,7 @@ export function ChapterFooter({chapter, onOpenChapter}: ChapterFooterProps) {
 
 const styles = StyleSheet.create({
   title: {paddingTop: SPACING.xxl, paddingBottom: SPACING.md},
+  arrow: {width: 40},
   chapterNumber: {fontFamily: FONTS.serif, fontSize: 48, lineHeight: 60},
   footer: {paddingVertical: SPACING.xxl},
   ruleRow: {minHeight: 20},

@@ -81,7 +81,7 @@ export function ChapterList({
 
   function renderRow(row: ChapterRow) {
     if (row.type === 'title') {
-      return <ChapterTitle chapter={chapter} />;
+      return <ChapterTitle chapter={chapter} onOpenChapter={onOpenChapter} />;
     }
     if (row.type === 'heading') {
       return <HeadingText block={row} typesetting={typesetting} />;

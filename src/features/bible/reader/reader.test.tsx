@@ -51,6 +51,14 @@ test('the next chapter of Malachi 4 is Matthew 1', async () => {
   expect(await findChapterButton('Matthew 1')).toBeVisible();
 });
 
+test('the previous chapter of Matthew 1 is Malachi 4', async () => {
+  await renderApp({url: '/passage/Matt.1'});
+
+  await pressControl('Go to Malachi 4');
+
+  expect(await findChapterButton('Malachi 4')).toBeVisible();
+});
+
 test('the passage picker goes to a chapter of another book', async () => {
   await renderApp({url: '/passage/Gen.1'});
 

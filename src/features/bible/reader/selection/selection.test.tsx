@@ -90,6 +90,15 @@ test('a failed save keeps the note', async () => {
   expect(screen.getByDisplayValue('Enough for today')).toBeVisible();
 });
 
+test('Journal opens a new entry that cites the selection', async () => {
+  await openPsalm23();
+  await selectVerses(1, 2);
+
+  await pressControl('Journal');
+
+  expect(await screen.findByText('Psalm 23:1–2')).toBeVisible();
+});
+
 test('Copy joins separate verses with an ellipsis and cites them', async () => {
   await openPsalm23();
   await selectVerses(1, 3);

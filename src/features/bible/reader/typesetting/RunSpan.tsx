@@ -119,7 +119,7 @@ interface RunSpanProps {
 /** A run with its verse number and footnote marker, for use inside a Text. */
 export function RunSpan({run, typesetting}: RunSpanProps) {
   const {verse, footnotes} = run;
-  const state = typesetting.getVerseState(verse);
+  const {getVerseState, onPressVerse} = typesetting;
   return (
     <>
       {run.isVerseStart && (
@@ -127,8 +127,8 @@ export function RunSpan({run, typesetting}: RunSpanProps) {
       )}
       <TextSpan
         suppressHighlighting
-        onPress={() => typesetting.onPressVerse?.(verse)}
-        style={getRunStyle(run, state, typesetting)}>
+        onPress={onPressVerse && (() => onPressVerse(verse))}
+        style={getRunStyle(run, getVerseState(verse), typesetting)}>
         {run.isOmitted && <OmissionNote footnotes={footnotes} />}
         {run.text}
       </TextSpan>
