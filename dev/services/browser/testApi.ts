@@ -1,5 +1,6 @@
 import type {SqlParams} from '@/lib/database/types';
 import type {LocalNotification, Services} from '@/services/types';
+import {insertSampleData} from '@test/fixtures/sampleData';
 
 import {devControls, type DevControls} from '../devControls';
 import {signInTestLogin} from '../signInTestLogin';
@@ -9,6 +10,8 @@ interface TestApi {
   setControls(controls: Partial<DevControls>): void;
   /** Runs one statement on the user's database, whatever `databaseMode` is, and returns its rows. */
   runSql(sql: string, params?: SqlParams): Promise<unknown[]>;
+  /** `scale` 1 is the usual data. Screens show it after a reload. */
+  loadSampleData(scale?: number): Promise<void>;
   /** Works once the app has rendered. A test login needs no `password`. */
   signIn(email: string, password?: string): Promise<void>;
   listNotifications(): LocalNotification[];
@@ -21,13 +24,22 @@ declare global {
 }
 
 export function exposeTestApi(
-  {databaseFiles}: Services,
+  {clock, databaseFiles}: Services,
   pushService: RecordingPushService,
 ) {
   globalThis.horebDev = {
     setControls: controls => devControls.setState(controls),
     runSql: async (sql, params) =>
       (await databaseFiles.openUserDatabase()).getAll(sql, params),
+    loadSampleData: async scale => {
+      const connection = await databaseFiles.openUserDatabase();
+      const options = {
+        now: clock.getNow(),
+        timeZone: clock.getTimeZone(),
+        scale,
+      };
+      await insertSampleData(connection, options);
+    },
     signIn: signInTestLogin,
     listNotifications: pushService.listPending,
     tapNotification: pushService.emitTap,
