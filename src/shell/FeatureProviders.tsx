@@ -1,6 +1,8 @@
 import type {PropsWithChildren} from 'react';
 
 import {AccountProvider} from '@/features/account/AccountProvider';
+import {PassageText} from '@/features/bible/PassageText';
+import {PassageTextContext} from '@/features/fasting/PassageTextContext';
 import {JournalLockProvider} from '@/features/journal/lock/JournalLockProvider';
 import {PlayerProvider} from '@/features/worship/playback/PlayerProvider';
 
@@ -9,7 +11,11 @@ export function FeatureProviders({children}: PropsWithChildren) {
   return (
     <AccountProvider>
       <JournalLockProvider>
-        <PlayerProvider>{children}</PlayerProvider>
+        <PlayerProvider>
+          <PassageTextContext value={PassageText}>
+            {children}
+          </PassageTextContext>
+        </PlayerProvider>
       </JournalLockProvider>
     </AccountProvider>
   );

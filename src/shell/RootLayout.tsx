@@ -1,5 +1,6 @@
 import {createContext, use, type ReactNode} from 'react';
 
+import {FastingLifecycle} from '@/features/fasting/FastingLifecycle';
 import {OnboardingGate} from '@/features/onboarding/OnboardingGate';
 
 import {AppProviders} from './AppProviders';
@@ -13,6 +14,7 @@ export function RootLayout() {
     <AppProviders>
       <OnboardingGate>
         <StackLayout />
+        <FastingLifecycle />
       </OnboardingGate>
       {use(AccessoryContext)}
     </AppProviders>

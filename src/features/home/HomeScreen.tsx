@@ -7,6 +7,8 @@ import {Screen} from '@/components/Screen';
 import {ScreenHeader} from '@/components/ScreenHeader';
 import {DailyVerseCard} from '@/features/bible/daily-verse/DailyVerseCard';
 import {StreakPill} from '@/features/bible/habit/StreakPill';
+import {FastHero} from '@/features/fasting/home/FastHero';
+import {FastHomeCards} from '@/features/fasting/home/FastHomeCards';
 import {DailyPromptRow} from '@/features/journal/DailyPromptRow';
 import {ReadingPlanRow} from '@/features/reading-plans/ReadingPlanRow';
 import {formatLocalDate} from '@/lib/dates/format';
@@ -47,9 +49,11 @@ export function HomeScreen() {
                 onPress={() => router.push('/settings')}
               />
             </>
-          }
-        />
+          }>
+          <FastHero />
+        </ScreenHeader>
       }>
+      <FastHomeCards />
       <DailyVerseCard />
       <ReadingPlanRow />
       <RowGroup>
