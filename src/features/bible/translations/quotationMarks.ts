@@ -1,5 +1,7 @@
-/** An apostrophe between two letters is not a quotation mark. */
+/** An apostrophe before a letter, as in "don’t", is not a quotation mark. */
 const QUOTATION_MARK = /[“”‘]|’(?!\p{L})/gu;
+/** Matches from the letter before the mark, as in "Moses’ day". */
+const POSSESSIVE = /^s’ \p{L}/u;
 const OPENING_MARKS: Record<string, string> = {'”': '“', '’': '‘'};
 
 /** Removes the quotation marks whose pair lies outside the excerpt `text`. */
@@ -15,10 +17,10 @@ export function removeUnpairedQuotationMarks(text: string): string {
     const pairPosition = openingIndexes
       .map(openingIndex => text[openingIndex])
       .lastIndexOf(openingMark);
-    const isPossessive = text.startsWith('s’', index - 1);
+    const isPossessive = POSSESSIVE.test(text.slice(index - 1, index + 3));
     if (pairPosition >= 0 && !isPossessive) {
       openingIndexes.splice(pairPosition, 1);
-    } else if (!isPossessive) {
+    } else if (!text.startsWith('s’', index - 1)) {
       unpairedIndexes.push(index);
     }
   }

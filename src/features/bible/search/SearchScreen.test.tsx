@@ -1,0 +1,105 @@
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+
+import {openTestConnection} from '@test/database';
+import {createTestServices} from '@test/fakes/createTestServices';
+import {
+  fillField,
+  pressControl,
+  renderApp,
+  storeSetting,
+} from '@test/renderApp';
+
+import {TRANSLATION_SETTING} from '../translations/translation';
+
+function getList() {
+  return screen.UNSAFE_getByProps({keyboardDismissMode: 'on-drag'});
+}
+
+async function search(text, services = createTestServices()) {
+  await renderApp({url: '/bible-search', services});
+  await fillField('Search the Bible', text);
+}
+
+it('marks the stemmed match in a result', async () => {
+  await search('fasting mourned Saul Jonathan');
+
+  expect(await screen.findByText('2 Samuel 1:12')).toBeVisible();
+  expect(screen.getByText('fasted')).toHaveStyle({backgroundColor: '#fef3c7'});
+});
+
+it('counts the results of a phrase', async () => {
+  await search('“bread of life”');
+
+  expect(await screen.findByText('2 verses')).toBeVisible();
+});
+
+it('opens a result in the reader', async () => {
+  await search('"Jesus wept"');
+
+  await pressControl(/^John 11:35/);
+
+  expect(await screen.findByText(/Now a certain man was sick/)).toBeVisible();
+});
+
+it('offers the whole Bible when the testament has no result', async () => {
+  await search('"Jesus wept"');
+  await pressControl('Old Testament', 'radio');
+
+  await pressControl('Search the whole Bible');
+
+  expect(await screen.findByText('John 11:35')).toBeVisible();
+});
+
+it('loads the next page at the end of the list', async () => {
+  await search('love');
+  await screen.findByText(/^\d+ verses$/);
+
+  await act(async () => fireEvent(getList(), 'endReached'));
+
+  await waitFor(() => expect(getList().props.data).toHaveLength(100));
+});
+
+it('offers the passage of a typed reference', async () => {
+  await search('1 Jn 1:9');
+
+  expect(await screen.findByText(/^If we confess our sins/)).toBeVisible();
+  expect(screen.getByRole('button', {name: 'Go to 1 John 1:9'})).toBeVisible();
+});
+
+it('says why a reference is refused', async () => {
+  await search('John 22');
+
+  expect(await screen.findByText('John has 21 chapters.')).toBeVisible();
+});
+
+it('treats the name of a book as a word', async () => {
+  await search('Job');
+
+  expect(await screen.findByText('Job 1:1')).toBeVisible();
+  expect(screen.queryByText(/Add a chapter/)).toBeNull();
+});
+
+it('searches a translation once it is downloaded', async () => {
+  await storeSetting(TRANSLATION_SETTING, 'rv1909');
+  await search('"lloro Jesus"');
+  await screen.findByText('Download this translation to read offline');
+
+  await pressControl('Download (7.3 MB)');
+
+  expect(await screen.findByText('John 11:35')).toBeVisible();
+});
+
+it('asks for an update when the file has a newer format', async () => {
+  const services = createTestServices();
+  services.mediaStore.install('bibles/kjv.sqlite');
+  services.databaseFiles.openDownloadedDatabase = async () => {
+    const connection = openTestConnection();
+    await connection.exec('PRAGMA user_version = 2');
+    return connection;
+  };
+  await storeSetting(TRANSLATION_SETTING, 'kjv');
+
+  await renderApp({url: '/bible-search', services});
+
+  expect(await screen.findByText('Update Horeb to open this')).toBeVisible();
+});
