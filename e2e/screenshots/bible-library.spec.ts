@@ -3,6 +3,7 @@ import {expect} from '@playwright/test';
 import {
   openApp,
   pressControl,
+  setClock,
   setControls,
   test,
   visitPath,
@@ -90,9 +91,32 @@ test('streak', async ({page}) => {
      SELECT printf('2027-01-%02d', value), 'John', value, 'web', 1, 1
      FROM json_each('[2,3,4,5,6,7,8,9,12,16,17,18,19,20]')`,
   );
+  await setClock(page, NOW);
   await visitPath(page, '/streak');
   await page.getByText('You have read today').waitFor();
   await captureScreen(page, 'streak');
+});
+
+test('streak loading and failure', async ({page}) => {
+  await openApp(page);
+  await setControls(page, {databaseMode: 'readsFail'});
+  await pressControl(page, /^Bible streak/);
+  await page.getByText('This could not be loaded').waitFor();
+  await captureScreen(page, 'streak-error');
+  await setControls(page, {databaseMode: 'readsHang'});
+  await pressControl(page, 'Try again');
+  await captureScreen(page, 'streak-loading');
+});
+
+test('home cards', async ({page}) => {
+  await openApp(page);
+  await seedPlan(page, 'new-testament', 8);
+  await visitPath(page, '/');
+  await page
+    .getByText(/ · WEB$/)
+    .first()
+    .waitFor();
+  await captureScreen(page, 'home-bible-cards', {fullHeight: 1100});
 });
 
 test('reading plan list', async ({page}) => {

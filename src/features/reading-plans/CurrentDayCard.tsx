@@ -5,72 +5,64 @@ import {Button} from '@/components/Button';
 import {Card} from '@/components/Card';
 import {EmptyContent} from '@/components/EmptyContent';
 import {playSuccessHaptic} from '@/components/haptics';
-import {Column, Row} from '@/components/Layout';
+import {Column} from '@/components/Layout';
 import {ThemedText} from '@/components/ThemedText';
 import {formatReference} from '@/lib/scripture/passage';
 import {useDatabaseMutation} from '@/services/storage';
+import {SPACING} from '@/styles/tokens';
 
-import {getDayChapters, type PlanProgress} from './progress';
+import {formatChapters} from './formatChapters';
+import {getChapterToRead, getDayChapters, type PlanProgress} from './progress';
 import {setDayDone} from './progressRepository';
-import {useOpenChapter} from './useReadingPlans';
+import {useOpenDay} from './useReadingPlans';
 
 interface CurrentDayCardProps {
   progress: PlanProgress;
   day: number;
 }
 
+/** Its height does not depend on the chapter count, so checking a day does not shift the list below. */
 export function CurrentDayCard({progress, day}: CurrentDayCardProps) {
   const {t} = useTranslation('readingPlans');
   const {plan, isStarted, readChapters} = progress;
-  const openChapter = useOpenChapter(progress);
+  const openDay = useOpenDay(progress);
   const finishDay = useDatabaseMutation(setDayDone, {
     onSuccess: playSuccessHaptic,
   });
   const chapters = getDayChapters(plan, day);
-  const nextChapter = chapters.find(chapter => !readChapters.includes(chapter));
-
-  function renderChapter(chapter: string) {
-    const label = formatReference(chapter);
-    const isRead = readChapters.includes(chapter);
-    const isNext = isStarted && chapter === nextChapter;
-    return (
-      <Button
-        key={chapter}
-        label={label}
-        accessibleLabel={isRead ? t('chapterRead', {chapter: label}) : label}
-        icon={isRead ? 'checkmark-circle' : 'book-outline'}
-        variant={isNext ? 'primary' : 'tinted'}
-        isCompact
-        onPress={() => openChapter(chapter)}
-      />
-    );
-  }
-
+  const readCount = chapters.filter(chapter =>
+    readChapters.includes(chapter),
+  ).length;
   return (
-    <Card>
-      <Column gap="md">
-        <Column gap="xs">
-          <ThemedText variant="overline" color="primary">
-            {t('upNext')}
-          </ThemedText>
-          <ThemedText role="heading" variant="heading">
-            {t('dayOfTotal', {day, dayCount: plan.days.length})}
-          </ThemedText>
-        </Column>
-        <Row gap="sm" isWrapping>
-          {chapters.map(renderChapter)}
-        </Row>
-        <ThemedText variant="caption" color="textTertiary">
-          {t('finishHint')}
+    <Card style={{gap: SPACING.md}}>
+      <Column gap="xs">
+        <ThemedText variant="overline" color="primary">
+          {t('dayOfTotal', {day, dayCount: plan.days.length})}
         </ThemedText>
-        {isStarted && (
-          <Button
-            label={t('markDone', {day})}
-            icon="checkmark"
-            variant="secondary"
-            onPress={() => finishDay.mutate({plan, day, isDone: true})}
-          />
-        )}
+        <ThemedText role="heading" variant="heading">
+          {formatChapters(chapters)}
+        </ThemedText>
+        <ThemedText variant="caption" color="textTertiary">
+          {readCount > 0
+            ? t('readCount', {readCount, count: chapters.length})
+            : t('finishHint')}
+        </ThemedText>
+      </Column>
+      <Column gap="sm">
+        <Button
+          label={t('readChapter', {
+            chapter: formatReference(getChapterToRead(progress, day)),
+          })}
+          icon="book"
+          variant={isStarted ? 'primary' : 'tinted'}
+          onPress={() => openDay(day)}
+        />
+        <Button
+          label={t('markDone', {day})}
+          icon="checkmark"
+          variant="secondary"
+          onPress={() => finishDay.mutate({plan, day, isDone: true})}
+        />
       </Column>
     </Card>
   );

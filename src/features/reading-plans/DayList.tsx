@@ -16,7 +16,7 @@ import {MIN_TOUCH_TARGET, SPACING} from '@/styles/tokens';
 import {formatChapters} from './formatChapters';
 import {getDayChapters, type PlanProgress} from './progress';
 import {setDayDone} from './progressRepository';
-import {useOpenChapter} from './useReadingPlans';
+import {useOpenDay} from './useReadingPlans';
 
 const MAX_UNPAGED_DAY_COUNT = 40;
 const DAYS_PER_PAGE = 30;
@@ -24,8 +24,8 @@ const DAYS_PER_PAGE = 30;
 /** A long plan shows DAYS_PER_PAGE days at a time, and opens on the page of its current day. */
 export function DayList({progress}: {progress: PlanProgress}) {
   const {t} = useTranslation('readingPlans');
-  const {plan, currentDay, doneDays, readChapters} = progress;
-  const openChapter = useOpenChapter(progress);
+  const {plan, currentDay, doneDays} = progress;
+  const openDay = useOpenDay(progress);
   const {mutate: changeDay} = useDatabaseMutation(setDayDone);
   const [chosenPageIndex, setPageIndex] = useState<number>();
 
@@ -41,14 +41,10 @@ export function DayList({progress}: {progress: PlanProgress}) {
     (_, index) => firstDay + index,
   );
 
-  function openDay(day: number) {
-    const chapters = getDayChapters(plan, day);
-    const chapter =
-      chapters.find(candidate => !readChapters.includes(candidate)) ??
-      chapters[0];
-    if (chapter) {
-      openChapter(chapter);
-    }
+  function checkDay(day: number, isDone: boolean) {
+    // Keeps the page while `currentDay` moves to another one.
+    setPageIndex(pageIndex);
+    changeDay({plan, day, isDone});
   }
 
   return (
@@ -82,7 +78,7 @@ export function DayList({progress}: {progress: PlanProgress}) {
             reading={formatChapters(getDayChapters(plan, day))}
             isDone={doneDays.includes(day)}
             isCurrent={day === currentDay}
-            onChange={isDone => changeDay({plan, day, isDone})}
+            onChange={isDone => checkDay(day, isDone)}
             onOpen={() => openDay(day)}
           />
         ))}

@@ -48,8 +48,13 @@ export function ReadingPlanCard({progress}: {progress: PlanProgress}) {
       <Row gap="lg" align="flex-start">
         <PlanCover plan={plan} />
         <Column gap="xs" justify="center" isFlexible style={styles.details}>
-          <ThemedText variant="bodyStrong">{plan.title}</ThemedText>
-          <ThemedText variant="bodySmall" color="textSecondary">
+          <ThemedText variant="bodyStrong" maxFontSizeMultiplier={1.6}>
+            {plan.title}
+          </ThemedText>
+          <ThemedText
+            variant="bodySmall"
+            maxFontSizeMultiplier={1.6}
+            color="textSecondary">
             {description}
           </ThemedText>
           {isStarted && (

@@ -6,7 +6,6 @@ import {useRecordChapterRead} from '@/features/bible/habit/useChapterReads';
 import {pressControl, renderApp} from '@test/renderApp';
 
 import {setDayDone} from './progressRepository';
-import {ReadingPlanRow} from './ReadingPlanRow';
 
 function seedDays(planId, doneDayCount) {
   return async transaction => {
@@ -114,12 +113,8 @@ it('shows the not-found screen for an unknown plan', async () => {
   expect(await screen.findByText('There is nothing here')).toBeVisible();
 });
 
-it('continues the plan in progress from ReadingPlanRow', async () => {
-  await renderApp({
-    url: '/streak',
-    seed: seedDays('john', 4),
-    accessory: <ReadingPlanRow />,
-  });
+it('continues the plan in progress from Home', async () => {
+  await renderApp({seed: seedDays('john', 4)});
 
   await pressControl('John in 21 Days · Day 5, John 5');
 

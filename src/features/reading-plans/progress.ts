@@ -64,6 +64,23 @@ export function getDayChapters(plan: ReadingPlan, day: number): string[] {
   return plan.days[day - 1] ?? [];
 }
 
+/** Returns the first unread chapter of `day`, or its first chapter if all are read. */
+export function getChapterToRead(
+  {plan, readChapters}: PlanProgress,
+  day: number,
+): string {
+  const chapters = getDayChapters(plan, day);
+  const chapter =
+    chapters.find(candidate => !readChapters.includes(candidate)) ??
+    chapters[0];
+  if (!chapter) {
+    throw new RangeError(
+      `day must be from 1 to ${plan.days.length}, received ${day}`,
+    );
+  }
+  return chapter;
+}
+
 export type PlanStatus = 'inProgress' | 'notStarted' | 'finished';
 
 export function getPlanStatus(progress: PlanProgress): PlanStatus {

@@ -4,21 +4,21 @@ import {openPassage} from '@/components/openPassage';
 import type {ReadingPlan} from '@/content/readingPlans';
 import {useDatabaseMutation, useDatabaseQuery} from '@/services/storage';
 
-import type {PlanProgress} from './progress';
+import {getChapterToRead, type PlanProgress} from './progress';
 import {listPlanProgress, startPlan} from './progressRepository';
 
 export function usePlanProgressList() {
   return useDatabaseQuery(['readingPlans'], listPlanProgress);
 }
 
-/** Returns a function that opens an OSIS chapter and starts the plan, so that the read counts. */
-export function useOpenChapter({plan, isStarted}: PlanProgress) {
+/** Returns a function that opens a day in the reader. It starts the plan, so that the read counts. */
+export function useOpenDay(progress: PlanProgress) {
   const {mutate: start} = useDatabaseMutation(startPlan);
-  return (chapter: string) => {
-    if (!isStarted) {
-      start(plan);
+  return (day: number) => {
+    if (!progress.isStarted) {
+      start(progress.plan);
     }
-    openPassage(chapter);
+    openPassage(getChapterToRead(progress, day));
   };
 }
 

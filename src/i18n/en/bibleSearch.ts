@@ -13,6 +13,7 @@ export const bibleSearch = {
   resultCount_one: '{{count, number}} verse',
   resultCount_other: '{{count, number}} verses',
   openPassage: 'Go to {{reference}}',
+  refusedReference: 'Check the reference',
   suggestionsTitle: 'Try a search',
   tips: {
     title: 'Ways to search',

@@ -25,6 +25,7 @@ export const downloads = {
   },
   status: {
     bundled: 'Built in',
+    downloading: 'Downloading…',
     installed: 'On this phone · {{size}}',
     notInstalled: 'Not downloaded · {{size}}',
   },

@@ -6,17 +6,13 @@ import {HOUR_MS} from '@contracts/time';
 import {createTestServices} from '@test/fakes/createTestServices';
 import {pressControl, renderApp, resumeAfter} from '@test/renderApp';
 
-import {DailyVerseCard} from './DailyVerseCard';
-
 function getReference(dayOfYear) {
   return formatReference(getDailyVerse(dayOfYear));
 }
 
 async function renderCard() {
   const services = await renderApp({
-    url: '/streak',
     services: createTestServices({now: Date.parse('2027-01-10T23:50-05:00')}),
-    accessory: <DailyVerseCard />,
   });
   await screen.findByText(`${getReference(10)} · WEB`);
   return services;

@@ -1,9 +1,9 @@
 import type {FlashListRef} from '@shopify/flash-list';
 import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
 import {useDebounce} from 'use-debounce';
 
-import {Banner} from '@/components/Banner';
 import {Button} from '@/components/Button';
 import {PressableCard} from '@/components/Card';
 import {ChipGroup} from '@/components/Chip';
@@ -20,6 +20,7 @@ import {ThemedText} from '@/components/ThemedText';
 import type {Testament} from '@/lib/scripture/books';
 import {formatReference} from '@/lib/scripture/passage';
 
+import {HeaderPill} from '../HeaderPill';
 import {PassageText} from '../PassageText';
 import {findReferenceError, parseOsisReference} from '../reference';
 import type {SearchResult} from '../text/search';
@@ -36,12 +37,12 @@ const TESTAMENTS = [null, 'old', 'new'] as const;
 
 /** Returns why `text` is refused, unless it reads as ordinary words, such as "mercy" or "Job". */
 function getReferenceMessage(text: string): string | null {
-  const error = text === '' ? null : findReferenceError(text);
-  const isMeantAsReference =
-    error !== null &&
+  const error = findReferenceError(text);
+  return error &&
     error.reason !== 'notReference' &&
-    /\d/.test(text.slice(1));
-  return isMeantAsReference ? formatReferenceError(error) : null;
+    error.reason !== 'chapterMissing'
+    ? formatReferenceError(error)
+    : null;
 }
 
 export function SearchScreen() {
@@ -53,7 +54,7 @@ export function SearchScreen() {
   const {firstPageQuery, results, resultCount, isSettled, loadNextPage} =
     useVerseSearch(translationId, {text, testament});
   const reference = text === '' ? null : parseOsisReference(text);
-  const referenceMessage = getReferenceMessage(text);
+  const referenceMessage = text === '' ? null : getReferenceMessage(text);
   const isReference = reference !== null || referenceMessage !== null;
 
   const listRef = useRef<FlashListRef<SearchResult>>(null);
@@ -73,12 +74,25 @@ export function SearchScreen() {
       return (
         <SearchSuggestions
           language={translation?.language}
-          onChoose={setTypedText}
+          onChoose={example => {
+            Keyboard.dismiss();
+            setTypedText(example);
+          }}
         />
       );
     }
-    if (isReference) {
+    if (reference) {
       return null;
+    }
+    if (referenceMessage) {
+      return (
+        <EmptyContent
+          icon="book"
+          tone="amber"
+          title={t('refusedReference')}
+          message={referenceMessage}
+        />
+      );
     }
     if (!isSettled) {
       return <CardSkeleton />;
@@ -100,6 +114,7 @@ export function SearchScreen() {
 
   return (
     <ListScreen
+      ref={listRef}
       header={
         <ScreenHeader
           title={t('title')}
@@ -123,9 +138,6 @@ export function SearchScreen() {
         text === '' ? null : (
           <Column gap="md">
             {reference && <PassageCard reference={reference} />}
-            {referenceMessage && (
-              <Banner icon="information-circle" message={referenceMessage} />
-            )}
             {!isReference && (
               <ChipGroup
                 label={t('testament.label')}
@@ -167,12 +179,13 @@ function TranslationButton() {
   const {abbreviation} = translation;
   return (
     <>
-      <Button
-        label={abbreviation}
-        accessibleLabel={t('changeTranslation', {abbreviation})}
-        variant="onHeaderSecondary"
-        isCompact
-        onPress={() => setIsPickerOpen(true)}
+      <HeaderPill
+        label={t('changeTranslation', {abbreviation})}
+        text={abbreviation}
+        onPress={() => {
+          Keyboard.dismiss();
+          setIsPickerOpen(true);
+        }}
       />
       {isPickerOpen && (
         <TranslationPickerSheet onClose={() => setIsPickerOpen(false)} />

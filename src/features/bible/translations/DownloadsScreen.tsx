@@ -1,6 +1,7 @@
 import {router} from 'expo-router';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useStore} from 'zustand';
 
 import {Banner} from '@/components/Banner';
 import {Card, RowGroup} from '@/components/Card';
@@ -16,11 +17,13 @@ import {Section} from '@/components/Section';
 import {ThemedText} from '@/components/ThemedText';
 import {
   useCatalogRefresh,
+  useDownloadManager,
   useMediaCatalog,
   type CatalogItem,
 } from '@/services/downloads/useDownloads';
 import {useIsOnline} from '@/services/useIsOnline';
 import type {Tone} from '@/styles/themes';
+import {SPACING} from '@/styles/tokens';
 
 import {formatAvailability} from './formatAvailability';
 import {BUNDLED_TRANSLATION} from './translation';
@@ -126,25 +129,35 @@ interface MediaCardProps extends Pick<
 }
 
 function MediaCard({title, credit, kind, item, action}: MediaCardProps) {
-  const isInstalled = item === null || item.uri !== null;
   return (
-    <Card>
+    <Card style={{gap: SPACING.md}}>
       <Row gap="md">
         <IconTile {...KIND_TILES[kind]} />
         <Column isFlexible>
           <ThemedText variant="bodyStrong">{title}</ThemedText>
-          <ThemedText
-            variant="caption"
-            color={isInstalled ? 'emerald' : 'textTertiary'}>
-            {formatAvailability(item)}
-          </ThemedText>
+          <AvailabilityText item={item} />
         </Column>
         {action}
       </Row>
-      {item && <DownloadStatus item={item} />}
       <ThemedText variant="caption" color="textTertiary">
         {credit}
       </ThemedText>
+      {item && <DownloadStatus item={item} />}
     </Card>
+  );
+}
+
+function AvailabilityText({item}: Pick<MediaCardProps, 'item'>) {
+  const {t} = useTranslation('downloads');
+  const isDownloading = useStore(
+    useDownloadManager().transferStore,
+    transfers => !!item && transfers[item.remotePath]?.status === 'downloading',
+  );
+  return (
+    <ThemedText
+      variant="caption"
+      color={item?.uri === null ? 'textTertiary' : 'emerald'}>
+      {isDownloading ? t('status.downloading') : formatAvailability(item)}
+    </ThemedText>
   );
 }

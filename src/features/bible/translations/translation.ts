@@ -21,7 +21,7 @@ export const BUNDLED_TRANSLATION: Translation = {
   title: 'World English Bible',
   abbreviation: 'WEB',
   language: 'en',
-  credit: 'World English Bible, from eBible.org. Public domain.',
+  credit: 'From eBible.org. Public domain.',
   isInstalled: true,
   catalogItem: null,
 };
