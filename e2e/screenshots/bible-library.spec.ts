@@ -135,6 +135,7 @@ test('reading plan detail', async ({page}) => {
   await seedPlan(page, 'whole-bible', 121);
   await seedPlan(page, 'mark', 14);
   await visitPath(page, '/reading-plans/whole-bible');
+  await page.getByText('Day 122 of 365').waitFor();
   await captureScreen(page, 'reading-plan-year');
   await visitPath(page, '/reading-plans/mark');
   await captureScreen(page, 'reading-plan-finished');

@@ -22,8 +22,8 @@ export function ReadingPlanRow() {
       <ListRow
         icon="calendar"
         tone="emerald"
-        eyebrow={t('homeEyebrow', {title: plan.title, day: currentDay})}
-        title={formatChapters(getDayChapters(plan, currentDay))}
+        eyebrow={plan.title}
+        title={t('dayReading', {day: currentDay, reading: formatChapters(getDayChapters(plan, currentDay))})}
         onPress={() => openReadingPlan(plan)}
       />
     </RowGroup>

@@ -116,7 +116,7 @@ it('shows the not-found screen for an unknown plan', async () => {
 it('continues the plan in progress from Home', async () => {
   await renderApp({seed: seedDays('john', 4)});
 
-  await pressControl('John in 21 Days · Day 5, John 5');
+  await pressControl('John in 21 Days, Day 5 · John 5');
 
   expect(await screen.findByText('Day 5 of 21')).toBeVisible();
 });

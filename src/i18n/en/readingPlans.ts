@@ -40,7 +40,7 @@ export const readingPlans = {
     message:
       'This clears the days you have checked. Your streak stays, and you can begin again at any time.',
   },
-  homeEyebrow: '{{title}} · Day {{day}}',
+  dayReading: 'Day {{day}} · {{reading}}',
   dailyVerse: {
     title: 'Today’s verse',
     open: 'Open {{reference}}',
