@@ -3,7 +3,6 @@ import {expect} from '@playwright/test';
 import {
   openApp,
   pressControl,
-  setClock,
   setControls,
   test,
   visitPath,
@@ -91,7 +90,6 @@ test('streak', async ({page}) => {
      SELECT printf('2027-01-%02d', value), 'John', value, 'web', 1, 1
      FROM json_each('[2,3,4,5,6,7,8,9,12,16,17,18,19,20]')`,
   );
-  await setClock(page, NOW);
   await visitPath(page, '/streak');
   await page.getByText('You have read today').waitFor();
   await captureScreen(page, 'streak');

@@ -36,7 +36,10 @@ export function ReadingPlanCard({progress}: {progress: PlanProgress}) {
   const dayCount = plan.days.length;
   const description =
     isStarted && currentDay !== null
-      ? t('dayReading', {day: currentDay, reading: formatChapters(getDayChapters(plan, currentDay))})
+      ? t('dayReading', {
+          day: currentDay,
+          reading: formatChapters(getDayChapters(plan, currentDay)),
+        })
       : plan.summary;
   const doneLabel = t('doneCount', {doneCount: doneDays.length, dayCount});
   const lengthLabel = isStarted ? doneLabel : t('dayCount', {dayCount});

@@ -23,7 +23,10 @@ export function ReadingPlanRow() {
         icon="calendar"
         tone="emerald"
         eyebrow={plan.title}
-        title={t('dayReading', {day: currentDay, reading: formatChapters(getDayChapters(plan, currentDay))})}
+        title={t('dayReading', {
+          day: currentDay,
+          reading: formatChapters(getDayChapters(plan, currentDay)),
+        })}
         onPress={() => openReadingPlan(plan)}
       />
     </RowGroup>

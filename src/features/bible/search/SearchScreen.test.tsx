@@ -33,6 +33,12 @@ it('marks the stemmed match in a result', async () => {
   expect(screen.getByText('fasted')).toHaveStyle({backgroundColor: '#fef3c7'});
 });
 
+it('starts from the query of its link', async () => {
+  await renderApp({url: '/bible-search?query=Melchizedek%20Salem'});
+
+  expect(await screen.findByText('2 verses')).toBeVisible();
+});
+
 it('counts the results of a phrase', async () => {
   await search('“bread of life”');
 
@@ -44,7 +50,9 @@ it('opens a result in the reader', async () => {
 
   await pressControl(/^John 11:35/);
 
-  expect(await screen.findByLabelText('John 11, choose a chapter')).toBeVisible();
+  expect(
+    await screen.findByLabelText('John 11, choose a chapter'),
+  ).toBeVisible();
 });
 
 it('offers the whole Bible when the testament has no result', async () => {

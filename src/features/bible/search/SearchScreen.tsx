@@ -1,4 +1,5 @@
 import type {FlashListRef} from '@shopify/flash-list';
+import {useLocalSearchParams} from 'expo-router';
 import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
@@ -47,7 +48,8 @@ function getReferenceMessage(text: string): string | null {
 
 export function SearchScreen() {
   const {t} = useTranslation('bibleSearch');
-  const [typedText, setTypedText] = useState('');
+  const initialText = String(useLocalSearchParams().query ?? '');
+  const [typedText, setTypedText] = useState(initialText);
   const [testament, setTestament] = useState<Testament | null>(null);
   const [text] = useDebounce(typedText.trim(), DEBOUNCE_MS);
   const {translationId, translation} = useChosenTranslation();
@@ -126,7 +128,7 @@ export function SearchScreen() {
             value={typedText}
             onChangeText={setTypedText}
             onSubmitEditing={openTypedReference}
-            autoFocus
+            autoFocus={initialText === ''}
           />
         </ScreenHeader>
       }
