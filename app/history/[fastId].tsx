@@ -1,0 +1,1 @@
+export {FastStoryScreen as default} from '@/features/history/story/FastStoryScreen';
