@@ -8,7 +8,11 @@ const START_AT = Date.parse('2027-01-04T18:00-05:00');
 /** `moodsByHour` maps hours since the start to a mood. */
 function createFastCheckIns(moodsByHour, fields = {}) {
   return {
-    fast: createCompletedFast({planId: 'water-3', startAt: START_AT, ...fields}),
+    fast: createCompletedFast({
+      planId: 'water-3',
+      startAt: START_AT,
+      ...fields,
+    }),
     checkIns: Object.entries(moodsByHour).map(([hour, mood]) => ({
       at: START_AT + Number(hour) * HOUR_MS,
       mood,
@@ -61,7 +65,8 @@ describe('getTypicalDayMoods', () => {
 });
 
 describe('findMoodExtremes', () => {
-  const toDayMoods = moods => moods.map((mood, index) => ({day: index + 1, mood}));
+  const toDayMoods = moods =>
+    moods.map((mood, index) => ({day: index + 1, mood}));
 
   it('returns the earliest lowest and highest days', () => {
     expect(findMoodExtremes(toDayMoods([3, 2, 5, 2, 5]))).toEqual({

@@ -59,7 +59,9 @@ export function findMoodExtremes(dayMoods: DayMood[]) {
   const [highest] = [...dayMoods].sort(
     (first, second) => second.mood - first.mood,
   );
-  return lowest && highest && formatMood(lowest.mood) !== formatMood(highest.mood)
+  return lowest &&
+    highest &&
+    formatMood(lowest.mood) !== formatMood(highest.mood)
     ? {lowest, highest}
     : null;
 }

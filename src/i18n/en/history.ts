@@ -70,13 +70,6 @@ export const history = {
     emptyEnded:
       'There are no check-ins, readings, journal entries or highlights from these days.',
     answered: 'Prayers since answered',
-    share: 'A card to keep or share',
-  },
-  reflection: {
-    title: 'Closing reflection',
-    invitation: 'Looking back, what would you like to remember from this fast?',
-    write: 'Write a reflection',
-    edit: 'Edit reflection',
   },
   bounds: {
     start: 'Start',

@@ -6,7 +6,9 @@ import {FAST_PAGE_SIZE, listFastPage} from './fastHistory';
 
 it('pages through every fast once, latest first', async () => {
   const fasts = Array.from({length: FAST_PAGE_SIZE + 3}, (_, index) =>
-    createCompletedFast({startAt: Date.parse('2027-01-01') - index * 10 * DAY_MS}),
+    createCompletedFast({
+      startAt: Date.parse('2027-01-01') - index * 10 * DAY_MS,
+    }),
   );
   const database = await createTestDatabase();
   await database.write(transaction => insertFasts(transaction, fasts));

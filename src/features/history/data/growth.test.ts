@@ -24,16 +24,30 @@ const NOW = parseWinterTime('2027-01-10T12:00');
 async function insertHistory(transaction) {
   const fasts = [
     // Jan 30 to Feb 2, of which only February is in the year.
-    createCompletedFast({planId: 'water-3', startAt: parseWinterTime('2026-01-30T18:00')}),
+    createCompletedFast({
+      planId: 'water-3',
+      startAt: parseWinterTime('2026-01-30T18:00'),
+    }),
     // Dec 30 to Jan 2.
-    createCompletedFast({planId: 'water-3', startAt: parseWinterTime('2026-12-30T18:00')}),
+    createCompletedFast({
+      planId: 'water-3',
+      startAt: parseWinterTime('2026-12-30T18:00'),
+    }),
     // Jan 9 and 10 so far.
     createFast({startAt: parseWinterTime('2027-01-09T06:00')}),
   ];
-  const moodsByFast = [[3, 1], [4, 2], [5, 3]];
+  const moodsByFast = [
+    [3, 1],
+    [4, 2],
+    [5, 3],
+  ];
   const checkIns = fasts.flatMap((fast, fastIndex) =>
     moodsByFast[fastIndex].map((mood, dayIndex) =>
-      createCheckIn({fastId: fast.id, at: fast.startAt + dayIndex * 25 * HOUR_MS, mood}),
+      createCheckIn({
+        fastId: fast.id,
+        at: fast.startAt + dayIndex * 25 * HOUR_MS,
+        mood,
+      }),
     ),
   );
   await insertFasts(transaction, fasts, checkIns);
@@ -55,8 +69,15 @@ async function insertHistory(transaction) {
       createdAt: parseWinterTime('2026-11-30T23:30'),
       answeredAt: parseWinterTime('2027-01-08T10:00'),
     }),
-    createJournalEntry({id: 'answered-first', type: 'answered', createdAt: parseWinterTime('2027-01-01T10:00')}),
-    createJournalEntry({id: 'prayer', createdAt: parseWinterTime('2027-01-01T11:00')}),
+    createJournalEntry({
+      id: 'answered-first',
+      type: 'answered',
+      createdAt: parseWinterTime('2027-01-01T10:00'),
+    }),
+    createJournalEntry({
+      id: 'prayer',
+      createdAt: parseWinterTime('2027-01-01T11:00'),
+    }),
   ]);
 }
 
@@ -67,7 +88,8 @@ beforeAll(async () => {
 });
 
 describe('the year from February 2026', () => {
-  const loadYear = () => loadYearActivity(database, '2026-02-01', NOW, TIME_ZONE);
+  const loadYear = () =>
+    loadYearActivity(database, '2026-02-01', NOW, TIME_ZONE);
 
   it.each([
     ['fasting', [2, 0, 0, 0, 0, 0, 0, 0, 0, 0, 2, 4]],
@@ -76,7 +98,9 @@ describe('the year from February 2026', () => {
   ])('sums %s by local month', async (practice, expectedSums) => {
     const months = await loadYear();
 
-    expect(months.map(month => sumPractice(month, practice))).toEqual(expectedSums);
+    expect(months.map(month => sumPractice(month, practice))).toEqual(
+      expectedSums,
+    );
   });
 
   it.each([

@@ -1,6 +1,10 @@
 import {HOUR_MS} from '@contracts/time';
 import {createTestDatabase} from '@test/database';
-import {createCompletedFast, createFast, insertFasts} from '@test/fixtures/fasts';
+import {
+  createCompletedFast,
+  createFast,
+  insertFasts,
+} from '@test/fixtures/fasts';
 
 import {loadFastTotals} from './totals';
 

@@ -32,7 +32,11 @@ export function getMonthsInterval(
 ): Interval {
   return {
     startAt: toTimestamp(monthStart, '00:00', timeZone),
-    endAt: toTimestamp(getMonthStart(monthStart, monthCount), '00:00', timeZone),
+    endAt: toTimestamp(
+      getMonthStart(monthStart, monthCount),
+      '00:00',
+      timeZone,
+    ),
   };
 }
 

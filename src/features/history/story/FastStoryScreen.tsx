@@ -45,7 +45,13 @@ function Story({story, onDelete}: {story: FastStory; onDelete(): void}) {
   const {fast, checkIns} = story;
   return (
     <ListScreen
-      header={<StoryHeader fast={fast} checkInCount={checkIns.length} onDelete={onDelete} />}
+      header={
+        <StoryHeader
+          fast={fast}
+          checkInCount={checkIns.length}
+          onDelete={onDelete}
+        />
+      }
       data={buildTimeline(story)}
       keyExtractor={({day}) => String(day)}
       renderItem={({item}) => <TimelineDayItem fast={fast} {...item} />}

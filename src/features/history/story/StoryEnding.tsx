@@ -17,7 +17,7 @@ import type {FastStory} from '../data/story';
 
 /** What came of the fast: the prayers since answered, the reflection and the share card. */
 export function StoryEnding({fast, entries}: FastStory) {
-  const {t} = useTranslation('history');
+  const {t} = useTranslation(['history', 'fasting']);
   const answeredEntries = entries.filter(entry => entry.type === 'answered');
   return (
     <Column gap="md" style={{paddingTop: SPACING.md}}>
@@ -31,14 +31,14 @@ export function StoryEnding({fast, entries}: FastStory) {
         </Section>
       )}
       {fast.endedAt !== null && (
-        <Section title={t('reflection.title')}>
+        <Section title={t('fasting:reflection.title')}>
           <JournalLockGate>
             <ReflectionCard fast={fast} />
           </JournalLockGate>
         </Section>
       )}
       {fast.status === 'completed' && (
-        <Section title={t('story.share')}>
+        <Section title={t('fasting:card.title')}>
           <CompletionCard fast={fast} />
         </Section>
       )}
@@ -47,7 +47,7 @@ export function StoryEnding({fast, entries}: FastStory) {
 }
 
 function ReflectionCard({fast}: {fast: Fast}) {
-  const {t} = useTranslation('history');
+  const {t} = useTranslation('fasting');
   const [isEditing, setIsEditing] = useState(false);
   const hasReflection = fast.reflection !== '';
   return (
@@ -56,7 +56,7 @@ function ReflectionCard({fast}: {fast: Fast}) {
         <ThemedText variant="prose">{fast.reflection}</ThemedText>
       ) : (
         <ThemedText variant="bodySmall" color="textSecondary">
-          {t('reflection.invitation')}
+          {t('reflection.question')}
         </ThemedText>
       )}
       <Button

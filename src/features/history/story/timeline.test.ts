@@ -1,7 +1,11 @@
 import {saveChapterRead} from '@/features/bible/habit/chapterReads';
 import {HOUR_MS} from '@contracts/time';
 import {createTestDatabase} from '@test/database';
-import {createCheckIn, createCompletedFast, insertFasts} from '@test/fixtures/fasts';
+import {
+  createCheckIn,
+  createCompletedFast,
+  insertFasts,
+} from '@test/fixtures/fasts';
 import {createJournalEntry, insertJournalEntries} from '@test/fixtures/journal';
 
 import {loadFastStory} from '../data/story';
@@ -36,7 +40,9 @@ it('lists the days that have a record, with check-ins oldest first', async () =>
     createCheckIn({fastId: FAST.id, at: getTimeAfter(hourCount)}),
   );
 
-  const timeline = await loadTimeline(transaction => insertFasts(transaction, [], checkIns));
+  const timeline = await loadTimeline(transaction =>
+    insertFasts(transaction, [], checkIns),
+  );
 
   expect(timeline).toMatchObject([
     {day: 1, checkIns: checkIns.slice(0, 2)},
@@ -45,13 +51,22 @@ it('lists the days that have a record, with check-ins oldest first', async () =>
 });
 
 it('joins consecutive chapters into one reading', async () => {
-  const timeline = await loadTimelineOfReads([[1, 'Dan', 1], [2, 'Dan', 2], [3, 'Ps', 3]]);
+  const timeline = await loadTimelineOfReads([
+    [1, 'Dan', 1],
+    [2, 'Dan', 2],
+    [3, 'Ps', 3],
+  ]);
 
   expect(timeline[0].readings).toEqual(['Dan.1-Dan.2', 'Ps.3']);
 });
 
 it('omits reads before and after the fast', async () => {
-  expect(await loadTimelineOfReads([[-1, 'Dan', 1], [73, 'Dan', 2]])).toEqual([]);
+  expect(
+    await loadTimelineOfReads([
+      [-1, 'Dan', 1],
+      [73, 'Dan', 2],
+    ]),
+  ).toEqual([]);
 });
 
 it('joins consecutive verses into one highlight', async () => {
@@ -74,9 +89,14 @@ it.each([
   ['a linked entry written afterward on the last day', FAST.id, 100, [3]],
   ['an unlinked entry written afterward on no day', null, 100, []],
 ])('lists %s', async (_, fastId, hourCount, expectedDays) => {
-  const entry = createJournalEntry({fastId, createdAt: getTimeAfter(hourCount)});
+  const entry = createJournalEntry({
+    fastId,
+    createdAt: getTimeAfter(hourCount),
+  });
 
-  const timeline = await loadTimeline(transaction => insertJournalEntries(transaction, [entry]));
+  const timeline = await loadTimeline(transaction =>
+    insertJournalEntries(transaction, [entry]),
+  );
 
   expect(timeline.map(({day}) => day)).toEqual(expectedDays);
 });

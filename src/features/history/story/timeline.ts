@@ -45,7 +45,10 @@ function joinReferences(
 /** Returns the days of the fast that have a record, in order. */
 export function buildTimeline(story: FastStory): TimelineDay[] {
   function addDays<Item>(items: Item[], getTime: (item: Item) => number) {
-    return items.map(item => ({item, day: getNearestFastDay(story.fast, getTime(item))}));
+    return items.map(item => ({
+      item,
+      day: getNearestFastDay(story.fast, getTime(item)),
+    }));
   }
   const reads = addDays(story.chapterReads, read => read.readAt);
   const checkIns = addDays(story.checkIns, checkIn => checkIn.at);
