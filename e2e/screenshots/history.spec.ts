@@ -83,11 +83,11 @@ test('history of an open fast', async ({page}) => {
 
 test('history while loading and after a failure', async ({page}) => {
   await openApp(page, '/history', {now: NOW});
-  await setControls(page, {databaseMode: 'READFAIL'});
+  await setControls(page, {databaseMode: 'readsFail'});
   await pressControl(page, 'Growth', 'tab');
   await page.getByRole('button', {name: 'Try again'}).waitFor();
   await captureScreen(page, 'history/error');
-  await setControls(page, {databaseMode: 'SLOW'});
+  await setControls(page, {databaseMode: 'readsHang'});
   await pressControl(page, 'Try again');
   await captureScreen(page, 'history/loading');
 });

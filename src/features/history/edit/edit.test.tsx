@@ -80,7 +80,7 @@ describe('correcting a fast', () => {
       const {pushService} = await correctStart();
 
       await waitFor(() =>
-        expect(Math.max(...pushService.pending.map(({at}) => at))).toBe(
+        expect(Math.max(...pushService.pending.map(({fireAt}) => fireAt))).toBe(
           parseJanuaryTime('18T08:00'),
         ),
       );
@@ -145,12 +145,12 @@ describe('adding a past fast', () => {
 
   it('keeps the intention when the write fails', async () => {
     const services = await openSheet();
-    await fillField(/fasting for|intention/i, 'For my brother');
+    await fillField(/^What are you fasting for/, 'For my brother');
     services.databaseFiles.failNextWrite();
 
     await pressControl('Add to History');
 
-    await screen.findByText(/SAVEFAILED/);
+    await screen.findByText(/^That could not be saved/);
     expect(screen.getByDisplayValue('For my brother')).toBeOnTheScreen();
   });
 });
