@@ -1,5 +1,3 @@
-import '@/lib/dates/intlPolyfills';
-
 import {registerApp} from '@/registerApp';
 import {createProductionServices} from '@/services/createProductionServices';
 

@@ -1,5 +1,4 @@
 import '@expo/metro-runtime';
-import '@/lib/dates/intlPolyfills';
 
 import {createElement} from 'react';
 

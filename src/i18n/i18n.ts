@@ -1,3 +1,6 @@
+// Hermes lacks Intl.PluralRules, which i18next needs.
+import 'intl-pluralrules';
+
 import {createInstance} from 'i18next';
 import {initReactI18next} from 'react-i18next';
 

@@ -15,7 +15,6 @@ const UNTRANSPILED_PACKAGES = [
   '@react-native',
   'expo',
   '@expo',
-  '@formatjs',
   'standard-navigation',
   '@shopify/flash-list',
   'bible-passage-reference-parser',

@@ -1,8 +1,8 @@
-import {TZDate} from '@date-fns/tz';
 import {format} from 'date-fns/format';
 import {parseISO} from 'date-fns/parseISO';
 
 import type {LocalDate, LocalTime} from './localDate';
+import {toWallClock} from './timeZone';
 
 const DATE_PATTERNS = {
   weekdayInitial: 'EEEEE',
@@ -31,7 +31,7 @@ export function formatTimestamp(
   style: TimestampStyle,
   timeZone: string,
 ): string {
-  return format(new TZDate(timestamp, timeZone), TIMESTAMP_PATTERNS[style]);
+  return format(toWallClock(timestamp, timeZone), TIMESTAMP_PATTERNS[style]);
 }
 
 export function formatLocalDate(

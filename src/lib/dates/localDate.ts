@@ -1,7 +1,6 @@
-import {TZDate} from '@date-fns/tz';
-import {lightFormat} from 'date-fns/lightFormat';
-
 import {DAY_MS} from '@contracts/time';
+
+import {parseWallClock, toWallClock} from './timeZone';
 
 /** A calendar date as `YYYY-MM-DD`. String order is date order. */
 export type LocalDate = string;
@@ -9,11 +8,11 @@ export type LocalDate = string;
 export type LocalTime = string;
 
 export function toLocalDate(timestamp: number, timeZone: string): LocalDate {
-  return lightFormat(new TZDate(timestamp, timeZone), 'yyyy-MM-dd');
+  return toWallClock(timestamp, timeZone).toISOString().slice(0, 10);
 }
 
 export function toLocalTime(timestamp: number, timeZone: string): LocalTime {
-  return lightFormat(new TZDate(timestamp, timeZone), 'HH:mm');
+  return toWallClock(timestamp, timeZone).toISOString().slice(11, 16);
 }
 
 /** Returns epoch ms. A `time` that DST skips moves forward by the length of the gap. */
@@ -22,15 +21,7 @@ export function toTimestamp(
   time: LocalTime,
   timeZone: string,
 ): number {
-  const fields = new Date(`${date}T${time}:00Z`);
-  return new TZDate(
-    fields.getUTCFullYear(),
-    fields.getUTCMonth(),
-    fields.getUTCDate(),
-    fields.getUTCHours(),
-    fields.getUTCMinutes(),
-    timeZone,
-  ).getTime();
+  return parseWallClock(`${date}T${time}`, timeZone);
 }
 
 // The functions below compute in UTC, where every date lasts DAY_MS.

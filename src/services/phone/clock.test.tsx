@@ -24,3 +24,9 @@ it.each([
   AppState.addEventListener.mock.lastCall[1](state);
   expect(listener).toHaveBeenCalledTimes(expectedCount);
 });
+
+it('uses a fixed offset for a zone that the app does not know', () => {
+  getCalendars.mockReturnValueOnce([{timeZone: 'America/Unknown'}]);
+  jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValueOnce(180);
+  expect(clock.getTimeZone()).toBe('Etc/GMT+3');
+});
