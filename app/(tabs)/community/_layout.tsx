@@ -1,3 +1,0 @@
-export {StackLayout as default} from '@/shell/StackLayout';
-
-export const unstable_settings = {anchor: 'index'};
