@@ -171,6 +171,11 @@ export class Session {
     this.isDeleting = true;
     try {
       await callFunction(functions, 'deleteAccount', {});
+    } catch (error) {
+      // When only the response is lost, `watch` has seen the deletion and ended the session.
+      if (this.isSignedInAs(userId)) {
+        throw error;
+      }
     } finally {
       this.isDeleting = false;
     }

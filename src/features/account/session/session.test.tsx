@@ -77,11 +77,14 @@ test('a member’s launch starts Firebase only after the database queries', asyn
     useDatabaseQuery(['slow'], () => queryResult);
     return null;
   }
-  jest.useFakeTimers();
+  jest.useFakeTimers({
+    doNotFake: ['nextTick', 'setImmediate', 'setInterval', 'queueMicrotask'],
+  });
   const {firebase} = await renderApp({accessory: <SlowQuery />});
   await act(() => jest.advanceTimersByTimeAsync(5000));
   expect(firebase.callCount).toBe(0);
 
+  jest.useRealTimers();
   finishQuery(null);
   await waitFor(() => expect(firebase.callCount).toBeGreaterThan(0));
 });

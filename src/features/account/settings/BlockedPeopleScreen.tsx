@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '@/components/Button';
 import {Card} from '@/components/Card';
 import {EmptyContent} from '@/components/EmptyContent';
-import {Row} from '@/components/Layout';
+import {Column, Row} from '@/components/Layout';
 import {Screen} from '@/components/Screen';
 import {ScreenHeader} from '@/components/ScreenHeader';
 import {ThemedText} from '@/components/ThemedText';
@@ -35,9 +35,9 @@ export function BlockedPeopleScreen() {
           <Row gap="md" isWrapping>
             <Row gap="md" style={{flexGrow: 1, flexBasis: 170}}>
               <Avatar displayName={displayName} />
-              <ThemedText variant="bodyStrong" style={{flex: 1}}>
-                {displayName}
-              </ThemedText>
+              <Column isFlexible>
+                <ThemedText variant="bodyStrong">{displayName}</ThemedText>
+              </Column>
             </Row>
             <Button
               isCompact

@@ -1,8 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {act, screen, waitFor} from '@testing-library/react-native';
+import {httpsCallable} from 'firebase/functions';
 
 import {createAccount} from '@test/emulator/accounts';
 import {adminFirestore, readDocument} from '@test/emulator/adminFirestore';
+import {waitUntil} from '@test/emulator/waitUntil';
 import {
   fillField,
   pressControl,
@@ -12,6 +14,11 @@ import {
 import {renderSignedIn} from '@test/signIn';
 
 import {BLOCKED_PEOPLE_SETTING} from '../session/settings';
+
+jest.mock('firebase/functions', () => {
+  const sdk = jest.requireActual('firebase/functions');
+  return {...sdk, httpsCallable: jest.fn(sdk.httpsCallable)};
+});
 
 const SAUL = {userId: 'saul', displayName: 'Saul'};
 
@@ -102,6 +109,20 @@ test('deletion removes the profile from the server and the user id from the phon
     await AsyncStorage.getAllKeys(),
   );
   expect(JSON.stringify(storedEntries)).not.toContain(account.userId);
+});
+
+test('a deletion whose response is lost still shows as done', async () => {
+  const {services, account} = await renderSignedIn({url: '/account/delete'});
+  httpsCallable.mockReturnValueOnce(async () => {
+    await account.call('deleteAccount', {});
+    await waitUntil(() =>
+      expect(services.connectFirebase().auth.currentUser).toBeNull(),
+    );
+    throw {code: 'functions/internal'};
+  });
+  await submitDeletion(account.password);
+
+  expect(await screen.findByText('Your account is deleted')).toBeOnTheScreen();
 });
 
 test('deletion with a wrong password keeps the account', async () => {
