@@ -119,8 +119,8 @@ test('deletion on another phone returns to guest', async () => {
 });
 
 test('an action that A queued is not sent as B', async () => {
-  const first = await signOutWithQueuedAction();
   const second = await createAccount({displayName: 'Naomi'});
+  const first = await signOutWithQueuedAction();
   await signIn(second);
   // B's queue is in order, so any action before this one has been sent when it arrives.
   await pressControl('Country, United States');
@@ -129,6 +129,7 @@ test('an action that A queued is not sent as B', async () => {
     expect((await readProfile(second)).country).toBeNull(),
   );
 
+  screen.unmount();
   expect((await readProfile(second)).shareInFeed).toBe(true);
   expect((await readProfile(first)).shareInFeed).toBe(true);
 });
