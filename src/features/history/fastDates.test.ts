@@ -1,11 +1,9 @@
 import {createCompletedFast, createFast} from '@test/fixtures/fasts';
 
-import {createDateResolver} from './dateResolver';
 import {getFastDates} from './fastDates';
 
 function listDates(fast, kind = 'fasted', now = '2027-12-01') {
-  const resolveDate = createDateResolver('America/New_York');
-  return [...getFastDates([fast], Date.parse(now), resolveDate)]
+  return [...getFastDates([fast], Date.parse(now), 'America/New_York')]
     .filter(([, dateKind]) => dateKind === kind)
     .map(([date]) => date.slice(5));
 }

@@ -11,7 +11,6 @@ import {
   useStorage,
 } from '@/services/storage';
 
-import {createDateResolver} from '../dateResolver';
 import {getFastDates} from '../fastDates';
 import {
   FAST_PAGE_SIZE,
@@ -67,7 +66,7 @@ export function useMonthFastDates(monthStart: LocalDate) {
     async database => {
       const month = getMonthsInterval(monthStart, 1, timeZone);
       const fasts = await listFastsInInterval(database, month);
-      return getFastDates(fasts, clock.getNow(), createDateResolver(timeZone));
+      return getFastDates(fasts, clock.getNow(), timeZone);
     },
     {placeholderData: keepPreviousData},
   );

@@ -3,12 +3,12 @@ import {
   addLocalDays,
   getMonthStart,
   listLocalDates,
+  toLocalDate,
   toTimestamp,
   type LocalDate,
 } from '@/lib/dates/localDate';
 import type {Interval} from '@contracts/fastingIntervals';
 
-import {createDateResolver} from '../dateResolver';
 import {getFastDates} from '../fastDates';
 import {listFastsInInterval} from './fastHistory';
 
@@ -66,11 +66,10 @@ export async function loadYearActivity(
     ),
   ]);
 
-  const resolveDate = createDateResolver(timeZone);
-  const fastDates = getFastDates(fasts, now, resolveDate);
+  const fastDates = getFastDates(fasts, now, timeZone);
   const chapterCounts = countByDate(reads.map(read => read.localDate));
   const entryCounts = countByDate(
-    entries.map(entry => resolveDate(entry.createdAt)),
+    entries.map(entry => toLocalDate(entry.createdAt, timeZone)),
   );
   return Array.from({length: MONTHS_PER_YEAR}, (_, monthIndex) => {
     const monthStart = getMonthStart(firstMonthStart, monthIndex);

@@ -1,4 +1,4 @@
-import {router} from 'expo-router';
+import {router, useLocalSearchParams} from 'expo-router';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -17,7 +17,8 @@ import {FastStatus} from '../FastStatus';
 export function FastSummaryCard({fast}: {fast: Fast}) {
   const {t} = useTranslation('history');
   const formatTimestamp = useFormatTimestamp();
-  const [isCorrecting, setIsCorrecting] = useState(false);
+  const {action} = useLocalSearchParams<{action?: string}>();
+  const [isCorrecting, setIsCorrecting] = useState(action === 'correct');
   const {endedAt, eatingWindow, nonFoodSubject, pauseStartTimes} = fast;
   return (
     <Card style={{gap: SPACING.md}}>
