@@ -3,6 +3,7 @@ import type {PropsWithChildren} from 'react';
 import {AccountProvider} from '@/features/account/AccountProvider';
 import {PassageText} from '@/features/bible/PassageText';
 import {PassageTextContext} from '@/features/fasting/PassageTextContext';
+import {PresenceSync} from '@/features/feed/presence/PresenceSync';
 import {JournalLockProvider} from '@/features/journal/lock/JournalLockProvider';
 import {PlayerProvider} from '@/features/worship/playback/PlayerProvider';
 
@@ -17,6 +18,7 @@ export function FeatureProviders({children}: PropsWithChildren) {
           </PassageTextContext>
         </PlayerProvider>
       </JournalLockProvider>
+      <PresenceSync />
     </AccountProvider>
   );
 }
