@@ -30,16 +30,19 @@ export function useVerseSearch(
     // Each keystroke makes a new query, whose pages are cheap to load again.
     gcTime: 0,
   });
+  const pages = pagesQuery.data?.pages;
+  const results = (pages ?? []).flatMap(page =>
+    page.status === 'ready' ? page.value.results : [],
+  );
   const isSettled = pagesQuery.isSuccess && !pagesQuery.isPlaceholderData;
   // The count reads every match, so it waits for the first page.
   const {data: count} = useMediaDatabaseQuery(
     translationId,
     ['searchCount', text, testament],
     database => countSearchResults(database, {text, testament}),
-    {enabled: isSettled},
+    {enabled: isSettled && results.length > 0},
   );
 
-  const pages = pagesQuery.data?.pages;
   return {
     /** The state of the first page, for BibleContent. */
     firstPageQuery: {
@@ -47,9 +50,7 @@ export function useVerseSearch(
       isError: pagesQuery.isError,
       refetch: pagesQuery.refetch,
     },
-    results: (pages ?? []).flatMap(page =>
-      page.status === 'ready' ? page.value.results : [],
-    ),
+    results,
     resultCount: count?.status === 'ready' ? count.value : undefined,
     isSettled,
     loadNextPage: () => {

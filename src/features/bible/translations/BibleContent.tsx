@@ -21,7 +21,7 @@ interface UnavailableContentProps {
 }
 
 /** Offers the download of a file that is not installed, or says why it cannot be opened. */
-export function UnavailableContent({itemId, status}: UnavailableContentProps) {
+function UnavailableContent({itemId, status}: UnavailableContentProps) {
   const {t} = useTranslation('downloads');
   const {translationId, chooseTranslation} = useChosenTranslation();
   const item = useMediaCatalog().data?.find(({id}) => id === itemId);

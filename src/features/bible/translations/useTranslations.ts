@@ -16,10 +16,6 @@ export function useBibleTranslations(): Translation[] {
   return listTranslations(useMediaCatalog().data ?? []);
 }
 
-export function useInstalledTranslations(): Translation[] {
-  return useBibleTranslations().filter(({isInstalled}) => isInstalled);
-}
-
 /**
  * Returns the user's choice, which may not be installed, or the bundled translation if the catalog
  * lacks it. `translation` is undefined while the catalog loads; `translationId` is always set.
