@@ -1,13 +1,20 @@
 import {expect} from '@playwright/test';
 
-import {generateJournalEntries, insertJournalEntries} from '@test/fixtures/journal';
+import {
+  generateJournalEntries,
+  insertJournalEntries,
+} from '@test/fixtures/journal';
 
 import {openApp, pressControl, test, visitPath} from '../support/app';
 import {seedAndVisit} from '../support/journal';
 
-test('a draft survives a reload and becomes an answered prayer, without entering a request', async ({page}) => {
+test('a draft survives a reload and becomes an answered prayer, without entering a request', async ({
+  page,
+}) => {
   const requests: string[] = [];
-  page.on('request', request => requests.push(request.url() + request.postData()));
+  page.on('request', request =>
+    requests.push(request.url() + request.postData()),
+  );
   await openApp(page, '/entry/new');
   await page.getByLabel('Your entry').fill('Zacarías needs work.');
   await page.getByText('Draft saved').waitFor();
@@ -25,10 +32,14 @@ test('a draft survives a reload and becomes an answered prayer, without entering
 
 test('scrolling loads entries beyond the first page', async ({page}) => {
   await openApp(page, '/journal');
-  await seedAndVisit(page, '/journal', transaction => insertJournalEntries(transaction, generateJournalEntries(65)));
+  await seedAndVisit(page, '/journal', transaction =>
+    insertJournalEntries(transaction, generateJournalEntries(65)),
+  );
   await page.getByText('Entry 65', {exact: true}).hover();
   await expect(async () => {
     await page.mouse.wheel(0, 3000);
-    await expect(page.getByText('Entry 1', {exact: true})).toBeVisible({timeout: 500});
+    await expect(page.getByText('Entry 1', {exact: true})).toBeVisible({
+      timeout: 500,
+    });
   }).toPass();
 });

@@ -1,14 +1,25 @@
 import {upsertJournalDraft} from '@/features/journal/data/draftRepository';
 import {createFast, insertFasts} from '@test/fixtures/fasts';
-import {createJournalDraft, createJournalEntry, insertJournalEntries} from '@test/fixtures/journal';
+import {
+  createJournalDraft,
+  createJournalEntry,
+  insertJournalEntries,
+} from '@test/fixtures/journal';
 
-import {openApp, pressControl, setControls, test, visitPath} from '../support/app';
+import {
+  openApp,
+  pressControl,
+  setControls,
+  test,
+  visitPath,
+} from '../support/app';
 import {captureScreen} from '../support/capture';
 import {seedAndVisit} from '../support/journal';
 
 const NOW = '2027-01-10T15:00:00Z';
 const FAST = createFast({startAt: Date.parse('2027-01-08T12:00Z')});
-const LONGEST_TITLE = 'For everyone at the shelter this winter, and for the volunteers who cook so late';
+const LONGEST_TITLE =
+  'For everyone at the shelter this winter, and for the volunteers who cook so late';
 const LONGEST_BODY = ''.padEnd(10_000, 'Give them warmth and rest tonight. ');
 const ENTRIES = [
   createJournalEntry({
@@ -24,7 +35,8 @@ const ENTRIES = [
     type: 'answered',
     title: 'Work for my brother',
     body: 'Please open a door for him, and keep him from losing heart while he waits.',
-    answerNote: 'He starts on Monday. Thank you for the months that taught us to wait.',
+    answerNote:
+      'He starts on Monday. Thank you for the months that taught us to wait.',
     answeredAt: Date.parse('2027-01-08T17:00Z'),
     verseRefs: ['Phil.4.6'],
     createdAt: Date.parse('2027-01-02T13:00Z'),
@@ -36,7 +48,12 @@ const ENTRIES = [
     body: 'What would it mean to begin slowly?',
     createdAt: Date.parse('2026-12-31T13:00Z'),
   }),
-  createJournalEntry({id: 'longest', title: LONGEST_TITLE, body: LONGEST_BODY, createdAt: Date.parse('2026-12-20T13:00Z')}),
+  createJournalEntry({
+    id: 'longest',
+    title: LONGEST_TITLE,
+    body: LONGEST_BODY,
+    createdAt: Date.parse('2026-12-20T13:00Z'),
+  }),
 ];
 
 async function openJournal(page, path, drafts = []) {
@@ -105,6 +122,10 @@ test('journal editor', async ({page}) => {
   await visitPath(page, '/entry/edit/prayer');
   await page.getByText(/God, you are my God/).waitFor();
   await captureScreen(page, 'journal/editor');
+  // The height that a keyboard leaves on this phone.
+  await page.setViewportSize({width: 390, height: 508});
+  await page.screenshot({path: 'screenshots/journal/editor.keyboard.png'});
+  await page.setViewportSize({width: 390, height: 844});
   await page.getByLabel('Title').fill(LONGEST_TITLE);
   await page.getByLabel('Your entry').fill(`${LONGEST_BODY} Amen.`);
   await page.getByText('Draft saved').waitFor();
@@ -112,7 +133,9 @@ test('journal editor', async ({page}) => {
 });
 
 test('journal locked', async ({page}) => {
-  await page.addInitScript(() => localStorage.setItem('device:isJournalLockEnabled', 'true'));
+  await page.addInitScript(() =>
+    localStorage.setItem('device:isJournalLockEnabled', 'true'),
+  );
   await openApp(page, '/journal');
   await captureScreen(page, 'journal/locked');
 });

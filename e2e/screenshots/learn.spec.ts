@@ -9,7 +9,9 @@ test('learn article', async ({page}) => {
 test('learn list', async ({page}) => {
   await openApp(page, '/learn');
   await pressControl(page, /^Fasting safely/);
-  await page.getByRole('button', {name: /^Breaking.*min read/}).scrollIntoViewIfNeeded();
+  await page
+    .getByRole('button', {name: /^Breaking.*min read/})
+    .scrollIntoViewIfNeeded();
 
   await page.getByRole('button', {name: 'Mark as unread'}).waitFor();
   await captureScreen(page, 'learn/article-end');

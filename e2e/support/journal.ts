@@ -12,7 +12,10 @@ export async function seedAndVisit(
 ) {
   await seed({
     run: async (sql, params) => {
-      await page.evaluate(values => globalThis.horebDev.runSql(...values), [sql, params]);
+      await page.evaluate(
+        values => globalThis.horebDev.runSql(...values),
+        [sql, params],
+      );
       return {changes: 1};
     },
   });

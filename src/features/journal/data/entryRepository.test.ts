@@ -1,4 +1,5 @@
 import {createTestDatabase} from '@test/database';
+import {createFast, insertFasts} from '@test/fixtures/fasts';
 import {
   createJournalDraft,
   createJournalEntry,
@@ -89,6 +90,21 @@ test('stores a fastId of a missing fast as null', async () => {
   const database = await createDatabase([
     createJournalEntry({fastId: 'deleted'}),
   ]);
+  expect(await findJournalEntry(database, 'entry-1')).toMatchObject({
+    fastId: null,
+  });
+});
+
+test('deleting a fast unlinks its entries', async () => {
+  const fast = createFast({startAt: NOW});
+  const database = await createDatabase([]);
+  await database.write(async transaction => {
+    await insertFasts(transaction, [fast]);
+    await insertJournalEntries(transaction, [
+      createJournalEntry({fastId: fast.id}),
+    ]);
+    await transaction.run('DELETE FROM fasts');
+  });
   expect(await findJournalEntry(database, 'entry-1')).toMatchObject({
     fastId: null,
   });

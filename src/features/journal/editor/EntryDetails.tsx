@@ -28,6 +28,7 @@ export function EntryDetails({
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       style={styles.scrollView}
       contentContainerStyle={styles.content}>
       {children}
@@ -80,7 +81,7 @@ export function EntryDetails({
 const useStyles = createThemedStyles(({colors}) => ({
   scrollView: {
     flexGrow: 0,
-    maxHeight: '34%',
+    maxHeight: '30%',
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
     marginBottom: SPACING.sm,

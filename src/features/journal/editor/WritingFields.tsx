@@ -60,18 +60,21 @@ export function WritingFields({control, isAutoFocused}: WritingFieldsProps) {
     name: 'body',
   });
   return (
-    <Column style={styles.fields}>
+    <>
       <Input
         {...sharedProps}
         aria-label={t('editor.titleField')}
         placeholder={t('editor.titleField')}
         maxFontSizeMultiplier={1.4}
         enterKeyHint="done"
+        autoComplete="off"
         value={title.value}
         onChangeText={title.onChange}
-        style={[styles.input, styles.title]}
+        style={[styles.column, styles.input, styles.title]}
       />
-      <LengthNotice text={title.value} maxLength={MAX_TITLE_LENGTH} />
+      <Column style={styles.column}>
+        <LengthNotice text={title.value} maxLength={MAX_TITLE_LENGTH} />
+      </Column>
       <Input
         {...sharedProps}
         aria-label={t('editor.bodyField')}
@@ -80,25 +83,22 @@ export function WritingFields({control, isAutoFocused}: WritingFieldsProps) {
         autoFocus={isAutoFocused}
         value={body.value}
         onChangeText={body.onChange}
-        style={[styles.input, styles.body]}
+        style={[styles.column, styles.input, styles.body]}
       />
-      <LengthNotice text={body.value} maxLength={MAX_BODY_LENGTH} />
-      {bodyState.error?.message === TEXT_REQUIRED && (
-        <FieldError message={t('editor.textRequired')} />
-      )}
-    </Column>
+      <Column style={styles.column}>
+        <LengthNotice text={body.value} maxLength={MAX_BODY_LENGTH} />
+        {bodyState.error?.message === TEXT_REQUIRED && (
+          <FieldError message={t('editor.textRequired')} />
+        )}
+      </Column>
+    </>
   );
 }
 
 const useStyles = createThemedStyles(({colors}) => ({
-  fields: {
-    ...CONTENT_COLUMN,
-    flex: 1,
-    minHeight: 140,
-    paddingHorizontal: SCREEN_PADDING,
-  },
+  column: {...CONTENT_COLUMN, paddingHorizontal: SCREEN_PADDING},
   input: {
-    padding: 0,
+    paddingVertical: 0,
     color: colors.text,
     outlineStyle: 'solid',
     outlineWidth: 0,
@@ -107,6 +107,7 @@ const useStyles = createThemedStyles(({colors}) => ({
   body: {
     ...TEXT_VARIANTS.scripture,
     flex: 1,
+    minHeight: 96,
     paddingTop: SPACING.xs,
     textAlignVertical: 'top',
   },

@@ -34,6 +34,7 @@ export function AnswerSheet({entry, onClose}: AnswerSheetProps) {
     date: z
       .string()
       .refine(date => date <= today, t('answer.futureDate'))
+      // Stored timestamps are never negative.
       .refine(date => date > '1970-01-01', t('answer.oldDate')),
     answerNote: answerNoteSchema,
   });

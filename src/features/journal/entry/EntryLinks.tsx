@@ -9,6 +9,7 @@ import {Section} from '@/components/Section';
 import {PassageText} from '@/features/bible/PassageText';
 import {PLAN_APPEARANCE} from '@/features/fasting/appearance';
 import {formatReference} from '@/lib/scripture/passage';
+import {SPACING} from '@/styles/tokens';
 
 import type {JournalEntry} from '../data/entry';
 import {useLinkedFast} from '../data/useJournal';
@@ -41,7 +42,7 @@ export function EntryLinks({entry}: {entry: JournalEntry}) {
                 variant="tinted"
                 isCompact
                 onPress={() => openPassage(reference)}
-                style={{alignSelf: 'flex-start'}}
+                style={{alignSelf: 'flex-start', marginTop: SPACING.xs}}
               />
             </Card>
           ))}

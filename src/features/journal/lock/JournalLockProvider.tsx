@@ -54,6 +54,11 @@ export function JournalLockProvider({children}: PropsWithChildren) {
     return () => subscription.remove();
   }, []);
 
+  // Android captures its thumbnail before JavaScript learns of the pause, too early for a cover.
+  useEffect(() => {
+    void deviceLock.setPreviewHidden(isEnabled);
+  }, [deviceLock, isEnabled]);
+
   async function authenticate(promptMessage: string) {
     // Without a passcode no prompt can succeed, and removing the passcode required knowing it.
     const isAvailable = await deviceLock.isAvailable();
@@ -93,7 +98,7 @@ export function JournalLockProvider({children}: PropsWithChildren) {
   );
 }
 
-/** Covers every screen and sheet while the app is inactive, which is when the system captures it. */
+/** Covers every screen and sheet while the app is inactive, which is when iOS captures it. */
 function AppSwitcherCover() {
   const {t} = useTranslation('journal');
   if (useIsForeground()) {

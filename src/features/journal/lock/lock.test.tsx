@@ -61,6 +61,12 @@ test('covers the screen while inactive, and stays unlocked', async () => {
   expect(await screen.findByText(ENTRY.body)).toBeOnTheScreen();
 });
 
+test('hides the app switcher preview while the lock is on', async () => {
+  const {deviceLock} = await renderLocked();
+  await pressControl('Unlock');
+  expect(deviceLock.isPreviewHidden).toBe(true);
+});
+
 test('opens with a notice after the passcode was removed', async () => {
   const {deviceLock} = await renderLocked();
   deviceLock.isEnrolled = false;
