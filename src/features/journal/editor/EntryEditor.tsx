@@ -75,10 +75,14 @@ export function EntryEditor({
     return {entry: null, draft};
   }, t('drafts.discarded'));
 
-  usePreventRemove(draftStatus === 'failed', async ({data}) => {
+  async function confirmLeaving(leaveScreen: () => void) {
     if (isSavedRef.current || (await confirmDiscard())) {
-      navigation.dispatch(data.action);
+      leaveScreen();
     }
+  }
+
+  usePreventRemove(draftStatus === 'failed', ({data}) => {
+    void confirmLeaving(() => navigation.dispatch(data.action));
   });
 
   // The form stays mounted while locked, so the text returns after unlocking.
