@@ -1,0 +1,22 @@
+import {i18n} from '@/i18n/i18n';
+import {HOUR_MS, MINUTE_MS} from '@contracts/time';
+
+import {formatClock, formatDuration} from './durationFormat';
+
+it.each([
+  [0, '00:00:00'],
+  [960 * HOUR_MS - 1, '959:59:59'],
+])('formatClock formats %i ms as %s', (durationMs, expectedText) => {
+  expect(formatClock(durationMs)).toBe(expectedText);
+});
+
+it.each([
+  [109.5 * HOUR_MS, '4 d 13 h'],
+  [90 * MINUTE_MS, '1 h 30 min'],
+  [MINUTE_MS, '1 min'],
+  [MINUTE_MS - 1, '< 1 min'],
+])('formatDuration formats %i ms as %s', (durationMs, expectedText) => {
+  expect(formatDuration(durationMs, i18n.getFixedT(null, 'fasting'))).toBe(
+    expectedText,
+  );
+});
