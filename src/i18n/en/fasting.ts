@@ -58,7 +58,6 @@ export const fasting = {
     openTimer: 'Go to your fast',
   },
   start: {
-    title: 'Start: {{plan}}',
     subtitle_one: '{{count}} day · ends {{time}}',
     subtitle_other: '{{count}} days · ends {{time}}',
     whenLabel: 'When to start',
@@ -76,6 +75,7 @@ export const fasting = {
     lastTime: 'Last time · {{month}}',
     last: {intention: 'You fasted for', reflection: 'Afterward you wrote'},
     openOtherFast: 'See that fast',
+    checkFields: 'Please correct what is marked above.',
     confirm: 'Start fast',
     schedule: 'Schedule fast',
   },
@@ -91,10 +91,10 @@ export const fasting = {
   },
   safety: {
     summary:
-      'If you have a health condition, are pregnant or nursing, or are under 18, ask a clinician first.',
+      'Ask a clinician first if you are under 18, underweight, pregnant, nursing or ill, or have had an eating disorder.',
     readMore: 'Read about fasting safely',
     title: 'Before you begin',
-    subtitle: 'We advise getting medical advice before this fast.',
+    subtitle: 'Please seek medical advice first.',
     riskIntroduction:
       'Don’t fast from food without a clinician’s advice if you:',
     risks: [

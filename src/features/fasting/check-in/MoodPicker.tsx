@@ -61,13 +61,13 @@ export function MoodPicker({value, onChange}: MoodPickerProps) {
 }
 
 const styles = StyleSheet.create({
-  group: {gap: 6},
+  group: {gap: SPACING.xs},
   option: {
     flexGrow: 1,
-    minWidth: 60,
+    minWidth: '17%',
     alignItems: 'center',
     gap: 6,
-    paddingHorizontal: SPACING.xs,
+    paddingHorizontal: 1,
     paddingVertical: SPACING.md,
     borderWidth: 1.5,
     borderRadius: RADIUS.field,

@@ -23,6 +23,7 @@ import {getArticleHref} from '../hrefs';
 import {LabeledCard} from '../LabeledCard';
 import {isWaterOnly} from '../planRules';
 import {getDaysDone, getFastProgress} from '../progress';
+import {ReflectionGate} from '../ReflectionGateContext';
 import type {Fast} from '../types';
 import {CompletionCard} from './CompletionCard';
 import {ReflectionSheet} from './ReflectionSheet';
@@ -63,15 +64,27 @@ function Completion({fast}: {fast: Fast}) {
         </LabeledCard>
       )}
       <LabeledCard label={t('reflection.title')} tone="amber">
-        <ThemedText variant={fast.reflection ? 'prose' : 'quote'}>
-          {fast.reflection || t('reflection.question')}
-        </ThemedText>
-        <Button
-          label={t(fast.reflection ? 'reflection.edit' : 'reflection.write')}
-          variant="tinted"
-          icon="create-outline"
-          onPress={() => setIsReflecting(true)}
-        />
+        {fast.reflection ? (
+          <ReflectionGate>
+            <ThemedText variant="prose">{fast.reflection}</ThemedText>
+            <Button
+              label={t('reflection.edit')}
+              variant="tinted"
+              icon="create-outline"
+              onPress={() => setIsReflecting(true)}
+            />
+          </ReflectionGate>
+        ) : (
+          <>
+            <ThemedText variant="quote">{t('reflection.question')}</ThemedText>
+            <Button
+              label={t('reflection.write')}
+              variant="tinted"
+              icon="create-outline"
+              onPress={() => setIsReflecting(true)}
+            />
+          </>
+        )}
       </LabeledCard>
       <RowGroup>
         <ListRow

@@ -11,6 +11,7 @@ import {createTextSchema} from '@contracts/text';
 
 import {updateFast} from '../data/fastRepository';
 import {REFLECTION_LIMITS} from '../limits';
+import {ReflectionGate} from '../ReflectionGateContext';
 import type {Fast} from '../types';
 
 const reflectionFormSchema = z.object({
@@ -41,20 +42,24 @@ export function ReflectionSheet({
       }
       hasUnsavedText={reflection.trim() !== fast.reflection}
       onClose={onClose}>
-      <FormTextField
-        control={control}
-        name="reflection"
-        label={t('reflection.question')}
-        placeholder={t('reflection.placeholder')}
-        hint={t('privateHint')}
-        maxLength={REFLECTION_LIMITS.max}
-        multiline
-      />
-      <Button
-        label={t('reflection.save')}
-        isBusy={isPending}
-        onPress={handleSubmit(values => saveChanges({id: fast.id, ...values}))}
-      />
+      <ReflectionGate>
+        <FormTextField
+          control={control}
+          name="reflection"
+          label={t('reflection.question')}
+          placeholder={t('reflection.placeholder')}
+          hint={t('privateHint')}
+          maxLength={REFLECTION_LIMITS.max}
+          multiline
+        />
+        <Button
+          label={t('reflection.save')}
+          isBusy={isPending}
+          onPress={handleSubmit(values =>
+            saveChanges({id: fast.id, ...values}),
+          )}
+        />
+      </ReflectionGate>
     </Sheet>
   );
 }

@@ -6,7 +6,8 @@ import {Banner} from '@/components/Banner';
 import {Button} from '@/components/Button';
 import {Card, RowGroup} from '@/components/Card';
 import {HeaderStats} from '@/components/HeaderStats';
-import {IconTile} from '@/components/Icon';
+import {Icon} from '@/components/Icon';
+import {Row} from '@/components/Layout';
 import {ListRow} from '@/components/ListRow';
 import {NotFoundScreen} from '@/components/NotFoundScreen';
 import {openPassage} from '@/components/openPassage';
@@ -49,9 +50,14 @@ export function PlanScreen({
           title={plan.title}
           titleStyle="compact"
           hasBackButton
-          actions={<IconTile name={icon} tone="header" />}
+
           mountainHeight={90}>
-          <ThemedText color="onHeaderSecondary">{plan.summary}</ThemedText>
+          <Row gap="sm">
+            <Icon name={icon} color="ringProgress" />
+            <ThemedText color="onHeader" style={{flexShrink: 1}}>
+              {plan.summary}
+            </ThemedText>
+          </Row>
           <HeaderStats
             stats={[
               {

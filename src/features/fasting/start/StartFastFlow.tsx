@@ -27,16 +27,13 @@ interface StartFastFlowProps extends Omit<StartSheetProps, 'onStarted'> {
 
 /** Open while mounted: the prompt to end the current fast, the start sheet, then the safety notice. */
 export function StartFastFlow(props: StartFastFlowProps) {
-  const {t} = useTranslation('fasting');
   const {data: openFast, isError, refetch} = useOpenFast();
   if (openFast !== undefined) {
     return <StartSteps {...props} initialOpenFast={openFast} />;
   }
   if (!isError) return null;
   return (
-    <Sheet
-      title={t('start.title', {plan: props.plan.title})}
-      onClose={props.onClose}>
+    <Sheet title={props.plan.title} onClose={props.onClose}>
       <LoadError onRetry={() => refetch()} />
     </Sheet>
   );

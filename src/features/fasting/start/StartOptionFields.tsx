@@ -1,29 +1,28 @@
+import type {PropsWithChildren} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
 import {RowGroup} from '@/components/Card';
-import {Column} from '@/components/Layout';
 import {SwitchRow} from '@/components/ListRow';
 import {FormTextField} from '@/components/TextField';
-import {ThemedText} from '@/components/ThemedText';
 import type {FastPlan} from '@/content/plans/types';
-import {useFormatTimestamp} from '@/services/ClockProvider';
-import {useDatabaseQuery} from '@/services/storage';
 
-import {findLastAnnotatedFast} from '../data/fastQueries';
-import {LabeledCard} from '../LabeledCard';
 import {INTENTION_LIMITS, NON_FOOD_SUBJECT_LIMITS} from '../limits';
 import {allowsEatingWindow} from '../planRules';
 import {EatingWindowFields} from './EatingWindowFields';
 import type {StartFormControl} from './startForm';
 
+interface StartOptionFieldsProps extends PropsWithChildren {
+  plan: FastPlan;
+  control: StartFormControl;
+}
+
+/** `children` go above the intention. */
 export function StartOptionFields({
   plan,
   control,
-}: {
-  plan: FastPlan;
-  control: StartFormControl;
-}) {
+  children,
+}: StartOptionFieldsProps) {
   const {t} = useTranslation('fasting');
   const {field: nonFoodField} = useController({control, name: 'isNonFood'});
   const {field: windowField, fieldState: windowState} = useController({
@@ -58,7 +57,7 @@ export function StartOptionFields({
           maxLength={NON_FOOD_SUBJECT_LIMITS.max}
         />
       )}
-      <PreviousFastCard plan={plan} />
+      {children}
       <FormTextField
         control={control}
         name="intention"
@@ -68,35 +67,5 @@ export function StartOptionFields({
         maxLength={INTENTION_LIMITS.max}
       />
     </>
-  );
-}
-
-function PreviousFastCard({plan}: {plan: FastPlan}) {
-  const {t} = useTranslation('fasting');
-  const formatTimestamp = useFormatTimestamp();
-  const {data: fast} = useDatabaseQuery(
-    ['lastAnnotatedFast', plan.id],
-    database => findLastAnnotatedFast(database, plan.id),
-  );
-  if (!fast) return null;
-  return (
-    <LabeledCard
-      label={t('start.lastTime', {
-        month: formatTimestamp(fast.startAt, 'monthYear'),
-      })}
-      tone="amber">
-      {(['intention', 'reflection'] as const)
-        .filter(field => fast[field] !== '')
-        .map(field => (
-          <Column key={field}>
-            <ThemedText variant="caption" color="textTertiary">
-              {t(`start.last.${field}`)}
-            </ThemedText>
-            <ThemedText variant="prose" numberOfLines={6}>
-              {fast[field]}
-            </ThemedText>
-          </Column>
-        ))}
-    </LabeledCard>
   );
 }

@@ -1,12 +1,13 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {router} from 'expo-router';
 import {useState} from 'react';
-import {useForm, useWatch} from 'react-hook-form';
+import {useForm, useFormState, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 
 import {Banner} from '@/components/Banner';
 import {Button} from '@/components/Button';
+import {FieldError} from '@/components/FieldError';
 import {Sheet} from '@/components/Sheet';
 import type {FastPlan} from '@/content/plans/types';
 import {defineSetting} from '@/lib/settings/setting';
@@ -21,6 +22,7 @@ import {buildOpenFast, findStartRefusalReason} from '../fastRules';
 import {requiresSafetyNotice} from '../planRules';
 import {getFastDay} from '../progress';
 import type {Fast} from '../types';
+import {PreviousFastCard} from './PreviousFastCard';
 import {SafetyNoticeSheet} from './SafetyNoticeSheet';
 import type {StartExtension} from './startExtension';
 import {
@@ -97,6 +99,8 @@ export function StartSheet(props: StartSheetProps) {
     name: ['startChoice', 'customStartAt', 'intention', 'nonFoodSubject'],
   });
 
+  const {errors} = useFormState({control});
+
   const planOptions = {planId: plan.id, groupId, timeZone};
   const startAt = getChosenStartAt(startChoice, customStartAt);
   const preview = buildOpenFast(
@@ -107,6 +111,9 @@ export function StartSheet(props: StartSheetProps) {
   const invalidStartReason = findStartRefusalReason(preview, currentMinute);
   const refusal = findRefusal(startAt);
   const refusalReason = invalidStartReason ?? refusal?.reason;
+
+  // On a small phone, the field with the error can be scrolled out of view.
+  const hasError = !!refusalReason || Object.keys(errors).length > 0;
 
   function submitOptions(options: StartFormOutput) {
     const needsNotice =
@@ -123,7 +130,7 @@ export function StartSheet(props: StartSheetProps) {
   return (
     <>
       <Sheet
-        title={t('start.title', {plan: plan.title})}
+        title={plan.title}
         subtitle={t('start.subtitle', {
           count: plan.durationDays,
           time: formatTimestamp(preview.plannedEndAt, 'longDateTime'),
@@ -164,8 +171,11 @@ export function StartSheet(props: StartSheetProps) {
             }
           />
         )}
-        <StartOptionFields plan={plan} control={control} />
+        <StartOptionFields plan={plan} control={control}>
+          <PreviousFastCard planId={plan.id} />
+        </StartOptionFields>
         {extension?.renderFields(plan)}
+        {hasError && <FieldError message={t('start.checkFields')} />}
         <Button
           label={t(
             preview.startAt > currentMinute

@@ -1,9 +1,10 @@
+import {useIsFocused} from 'expo-router';
 import {useTranslation} from 'react-i18next';
 
 import {ProgressRing} from '@/components/ProgressRing';
 import {ThemedText, type ThemedTextProps} from '@/components/ThemedText';
 import {useClockValue} from '@/services/ClockProvider';
-import {DAY_MS} from '@contracts/time';
+import {DAY_MS, MINUTE_MS} from '@contracts/time';
 
 import {formatClock, formatDuration} from '../durationFormat';
 import {getFastProgress} from '../progress';
@@ -22,7 +23,13 @@ interface FastRingProps {
 /** The only component that renders on every tick of the clock. */
 export function FastRing({fast, variant}: FastRingProps) {
   const {t} = useTranslation('fasting');
-  const now = useClockValue(state => state.now);
+  const isFocused = useIsFocused();
+  // Home stays mounted below other screens, where its ring needs no seconds.
+  const now = useClockValue(state =>
+    isFocused
+      ? state.now
+      : state.now - ((state.now - fast.startAt) % MINUTE_MS),
+  );
   const {phase, currentDay, elapsedMs, remainingMs} = getFastProgress(
     fast,
     now,

@@ -73,16 +73,16 @@ function TimeLabel({label, timestamp}: {label: string; timestamp: number}) {
     <Column accessible isFlexible>
       <ThemedText
         variant="footnote"
-        color="onHeaderSecondary"
+        color="onHeader"
         isCentered
-        maxFontSizeMultiplier={1.4}>
+        maxFontSizeMultiplier={1.2}>
         {label}
       </ThemedText>
       <ThemedText
         variant="label"
         color="onHeader"
         isCentered
-        maxFontSizeMultiplier={1.4}>
+        maxFontSizeMultiplier={1.2}>
         {formatTimestamp(timestamp, 'monthDayTime')}
       </ThemedText>
     </Column>
