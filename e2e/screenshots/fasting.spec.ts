@@ -176,15 +176,21 @@ test('Lent', async ({page}) => {
   await captureScreen(page, 'fasting/lent-sunday');
 });
 
-test('timer without data', async ({page}) => {
+test('timer without a fast', async ({page}) => {
   await openWithFasts(page, '/fast', []);
   await captureScreen(page, 'fasting/timer-empty');
-  await setControls(page, {databaseMode: 'readsFail'});
-  await visitLoadedPath(page, '/fast');
-  await captureScreen(page, 'fasting/timer-error');
-  await visitLoadedPath(page, '/');
-  await captureScreen(page, 'fasting/home-error');
-  await setControls(page, {databaseMode: 'readsHang'});
-  await visitPath(page, '/');
-  await captureScreen(page, 'fasting/home-loading');
 });
+
+for (const [databaseMode, state] of [
+  ['readsFail', 'error'],
+  ['readsHang', 'loading'],
+]) {
+  test(`${state} states`, async ({page}) => {
+    await openApp(page, '/plans');
+    await setControls(page, {databaseMode});
+    await pressControl(page, 'Home', 'tab');
+    await captureScreen(page, `fasting/home-${state}`);
+    await page.evaluate(() => globalThis.horebDev.tapNotification('/fast'));
+    await captureScreen(page, `fasting/timer-${state}`);
+  });
+}

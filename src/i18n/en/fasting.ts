@@ -134,7 +134,7 @@ export const fasting = {
     opensOn: 'You can join from {{date}}',
     tooEarly: 'You can join in the 30 days before Ash Wednesday.',
     beginsOn: 'Your fast will begin on Ash Wednesday, {{date}}.',
-    joinsOn: 'Lent has begun. You will join on Day {{day}} of 40.',
+    joinsOn: 'Lent has begun. You join on Day {{day}}.',
     offer: {
       upcoming: {
         title: 'Lent begins {{date}}',
@@ -152,7 +152,7 @@ export const fasting = {
   },
   hero: {
     invitationTitle: 'Make room for God',
-    invitationMessage: 'Choose a plan and meet him in Scripture each day.',
+    invitationMessage: 'Choose a plan, with Scripture for each day.',
     start: 'Start a fast',
     scheduled: 'Scheduled',
     paused: 'Paused',
@@ -324,7 +324,7 @@ export const fasting = {
     title: 'Closing reflection',
     question: 'What will you carry with you from this fast?',
     intention: 'You fasted for: {{intention}}',
-    placeholder: 'What you noticed, received or still wait for',
+    placeholder: 'What you noticed or received',
     write: 'Write a reflection',
     edit: 'Edit reflection',
     save: 'Save reflection',

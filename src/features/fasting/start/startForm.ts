@@ -13,7 +13,7 @@ import {
 } from '../limits';
 import type {EatingWindow} from '../types';
 
-export function createEatingWindowSchema(t: TFunction<'fasting'>) {
+function createEatingWindowSchema(t: TFunction<'fasting'>) {
   return z
     .object({start: localTimeSchema, end: localTimeSchema})
     .refine(

@@ -58,7 +58,7 @@ export function TimerHeader({fast}: {fast: Fast}) {
               description: t('timer.correctTimesDescription'),
               icon: 'time',
               tone: 'amber',
-              onPress: () => router.push(`/history/${fast.id}`),
+              onPress: () => router.push(`/history/${fast.id}?action=correct`),
             },
           ]}
         />
