@@ -53,7 +53,8 @@ test('only the time in the foreground counts', async () => {
 test('the time on another screen does not count', async () => {
   const services = await openChapter('Ps.117');
 
-  await pressControl('Home', 'tab');
+  await pressControl('Search the Bible');
+  await screen.findByRole('heading', {name: 'Search'});
   await advanceClock(services, 60_000);
 
   expect(await listReads(services)).toEqual([]);

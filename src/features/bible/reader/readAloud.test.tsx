@@ -78,7 +78,8 @@ test('stops when the reader loses focus', async () => {
   await renderApp({url: '/bible/read/Ps.117'});
   await pressControl('Read aloud');
 
-  await pressControl('Home', 'tab');
+  await pressControl('Search the Bible');
+  await screen.findByRole('heading', {name: 'Search'});
 
   expect(Speech.stop).toHaveBeenCalledTimes(1);
 });

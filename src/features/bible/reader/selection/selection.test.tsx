@@ -96,7 +96,7 @@ test('Journal opens a new entry that cites the selection', async () => {
 
   await pressControl('Journal');
 
-  expect(await screen.findByText('Psalm 23:1–2')).toBeVisible();
+  expect(await screen.findByText('Psalm 23:1–2 · WEB')).toBeVisible();
 });
 
 test('Copy joins separate verses with an ellipsis and cites them', async () => {
