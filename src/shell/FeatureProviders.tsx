@@ -4,6 +4,8 @@ import {AccountProvider} from '@/features/account/AccountProvider';
 import {PassageText} from '@/features/bible/PassageText';
 import {PassageTextContext} from '@/features/fasting/PassageTextContext';
 import {PresenceSync} from '@/features/feed/presence/PresenceSync';
+import {ReflectionGateContext} from '@/features/fasting/ReflectionGateContext';
+import {JournalLockGate} from '@/features/journal/lock/JournalLockGate';
 import {JournalLockProvider} from '@/features/journal/lock/JournalLockProvider';
 import {PlayerProvider} from '@/features/worship/playback/PlayerProvider';
 
@@ -14,7 +16,9 @@ export function FeatureProviders({children}: PropsWithChildren) {
       <JournalLockProvider>
         <PlayerProvider>
           <PassageTextContext value={PassageText}>
-            {children}
+            <ReflectionGateContext value={JournalLockGate}>
+              {children}
+            </ReflectionGateContext>
           </PassageTextContext>
         </PlayerProvider>
       </JournalLockProvider>
