@@ -53,7 +53,7 @@ export function HeaderGradient({
 interface ScreenHeaderProps extends PropsWithChildren {
   title: ReactNode;
   /** A small line above the title. */
-  eyebrow?: string;
+  eyebrow?: ReactNode;
   /** The tile of a tab's first screen. */
   icon?: IconName;
   hasBackButton?: boolean;

@@ -138,7 +138,7 @@ export const account = {
     label: 'Sign out',
     title: 'Sign out?',
     message:
-      'Your fasts and journal stay on this phone. If you are in the feed now, your post leaves it within a day.',
+      'Your fasts and journal stay on this phone. You leave the feed now, or within a day if you are offline.',
     pending_one:
       '{{count, number}} change has not been sent yet. It will be sent the next time you sign in here.',
     pending_other:

@@ -34,12 +34,14 @@ import {
 import {BLOCKED_PEOPLE_SETTING, MEMBER_SETTING, type Member} from './settings';
 
 export const SIGN_IN_TIMEOUT_MS = 15_000;
+const SIGN_OUT_TASK_TIMEOUT_MS = 5_000;
 
 type SessionEndCause = 'revoked' | 'deleted';
 
 /** Keeps MEMBER_SETTING and Firebase Auth in agreement. It calls Firebase for a guest only on request. */
 export class Session {
   private readonly attemptMutex = new Mutex();
+  private readonly signOutTasks = new Set<() => Promise<void>>();
   /** The email address of the sign-in or sign-up that the user is waiting for. */
   private pendingEmail: string | null = null;
   /** While true, the deletion screen reports the end of the session. */
@@ -150,6 +152,21 @@ export class Session {
         throw error;
       }
     });
+  }
+
+  /** Registers a last request for `runSignOutTasks`. */
+  addSignOutTask(task: () => Promise<void>): Unsubscribe {
+    this.signOutTasks.add(task);
+    return () => void this.signOutTasks.delete(task);
+  }
+
+  /** Never rejects: a failed or slow task must not prevent a sign-out. */
+  async runSignOutTasks(): Promise<void> {
+    await Promise.allSettled(
+      [...this.signOutTasks].map(task =>
+        awaitRequest(task(), SIGN_OUT_TASK_TIMEOUT_MS),
+      ),
+    );
   }
 
   /** Keeps the account's queue and blocked people for its next sign-in. */

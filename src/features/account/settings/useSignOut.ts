@@ -15,7 +15,10 @@ export function useSignOut(): () => Promise<void> {
   const showToast = useToast();
   const pendingCount = usePendingActions().length;
   const {mutate: signOut} = useMutation({
-    mutationFn: () => session.signOut(),
+    mutationFn: async () => {
+      await session.runSignOutTasks();
+      await session.signOut();
+    },
     onSuccess: () => showToast({message: t('signOut.done')}),
   });
 

@@ -136,7 +136,10 @@ export function PlanScreen({
         <StartFastFlow
           plan={plan}
           extension={startExtension}
-          onClose={() => setIsStarting(false)}
+          onClose={() => {
+            setIsStarting(false);
+            startExtension?.reset?.();
+          }}
         />
       )}
     </Screen>

@@ -8,6 +8,8 @@ import type {Fast} from '../types';
 export interface StartExtension {
   renderFields(plan: FastPlan): ReactNode;
   hasUnsavedText: boolean;
+  /** Runs when the sheet closes, so that discarded text does not return with the next one. */
+  reset?(): void;
   /** Runs just before the fast is stored. Null keeps the sheet open, for an error in the fields. */
   prepare(): Promise<Pick<Fast, 'isShared' | 'feedMessage' | 'userId'> | null>;
 }
