@@ -22,6 +22,8 @@ export async function callFunction<Name extends CallableName>(
     {
       method: 'POST',
       headers: {
+        // The emulator can close an idle socket just as fetch reuses it.
+        Connection: 'close',
         'Content-Type': 'application/json',
         ...(idToken && {Authorization: `Bearer ${idToken}`}),
       },
