@@ -23,20 +23,29 @@ import {
 
 export const PAGE_SIZE = 30;
 
-/** `data` is the entries of every loaded page. */
-export function useEntryPages(filter: EntryFilter) {
+/**
+ * `data` holds the entries of every loaded page, and the drafts if `filter` is empty. One query
+ * loads both, so a saved draft becomes its entry without an empty list in between.
+ */
+export function useJournalPages(filter: EntryFilter) {
   const {database} = useStorage();
+  const isFiltered = Object.values(filter).some(Boolean);
   return useInfiniteQuery({
-    queryKey: getDatabaseQueryKey('journalEntries', filter),
-    queryFn: ({pageParam}: {pageParam: EntryCursor | null}) =>
-      listJournalEntries(database, {
+    queryKey: getDatabaseQueryKey('journalPages', filter),
+    queryFn: async ({pageParam: cursor}: {pageParam: EntryCursor | null}) => ({
+      drafts: isFiltered || cursor ? [] : await listJournalDrafts(database),
+      entries: await listJournalEntries(database, {
         ...filter,
-        cursor: pageParam,
+        cursor,
         limit: PAGE_SIZE,
       }),
+    }),
     initialPageParam: null,
-    getNextPageParam: lastPage => lastPage[PAGE_SIZE - 1],
-    select: data => data.pages.flat(),
+    getNextPageParam: lastPage => lastPage.entries[PAGE_SIZE - 1],
+    select: ({pages}) => ({
+      drafts: pages.flatMap(page => page.drafts),
+      entries: pages.flatMap(page => page.entries),
+    }),
     placeholderData: keepPreviousData,
   });
 }

@@ -11,7 +11,7 @@ import {formatLocalDate} from '@/lib/dates/format';
 import {useTimeZone, useToday} from '@/services/ClockProvider';
 
 import type {EntryFilter} from '../data/entryRepository';
-import {useDrafts, useEntryPages} from '../data/useJournal';
+import {useJournalPages} from '../data/useJournal';
 import {useJournalLock} from '../lock/JournalLockProvider';
 import {LockedScreen} from '../lock/LockedScreen';
 import {openNewEntry} from '../navigation';
@@ -38,29 +38,26 @@ export function JournalScreen() {
     SEARCH_DEBOUNCE_MS,
   );
   const filter = {...inputFilter, searchText};
-  const entriesQuery = useEntryPages(filter);
-  const {data: drafts = []} = useDrafts();
+  const query = useJournalPages(filter);
 
   if (isLocked) {
     return <LockedScreen isTab />;
   }
 
   const {
-    data: entries,
+    data,
     hasNextPage,
     isFetching,
     isFetchNextPageError,
     isPlaceholderData,
     fetchNextPage,
-  } = entriesQuery;
+  } = query;
   const isFiltered = [inputFilter.searchText, ...Object.values(filter)].some(
     Boolean,
   );
-  const items = entries
-    ? buildListItems(isFiltered ? [] : drafts, entries, timeZone)
-    : [];
+  const items = data ? buildListItems(data.drafts, data.entries, timeZone) : [];
   const isJournalEmpty =
-    entries?.length === 0 && !isFiltered && !isPlaceholderData;
+    data?.entries.length === 0 && !isFiltered && !isPlaceholderData;
 
   function renderItem({item}: {item: ListItem}) {
     switch (item.kind) {
@@ -115,7 +112,7 @@ export function JournalScreen() {
         )
       }
       ListEmptyComponent={
-        <QueryContent query={entriesQuery}>
+        <QueryContent query={query}>
           {() =>
             !isPlaceholderData && (
               <JournalEmpty

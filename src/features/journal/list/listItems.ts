@@ -1,7 +1,6 @@
 import {
   getMonthStart,
   toLocalDate,
-  toTimestamp,
   type LocalDate,
 } from '@/lib/dates/localDate';
 
@@ -23,13 +22,12 @@ export function buildListItems(
     key: `draft:${draft.id}`,
     draft,
   }));
-  // Zone conversions are slow on a phone, so they run per month, not per entry.
-  let monthStartAt = Infinity;
+  let previousMonthStart: LocalDate | null = null;
   for (const entry of entries) {
-    if (entry.createdAt < monthStartAt) {
-      const monthStart = getMonthStart(toLocalDate(entry.createdAt, timeZone));
-      monthStartAt = toTimestamp(monthStart, '00:00', timeZone);
+    const monthStart = getMonthStart(toLocalDate(entry.createdAt, timeZone));
+    if (monthStart !== previousMonthStart) {
       items.push({kind: 'month', key: `month:${monthStart}`, monthStart});
+      previousMonthStart = monthStart;
     }
     items.push({kind: 'entry', key: `entry:${entry.id}`, entry});
   }
