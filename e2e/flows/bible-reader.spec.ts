@@ -9,7 +9,9 @@ test('a reader jumps to a verse, highlights it and continues there after a resta
   await page.getByLabel('Go to a book or passage').fill('mt 6:17');
   await pressControl(page, 'Open Matthew 6:17');
 
-  const verseText = page.getByText(/^But you, when you fast/);
+  const verseText = page
+    .getByTestId('chapter-list')
+    .getByText(/^But you, when you fast/);
   await expect(verseText).toBeInViewport();
   await verseText.click();
   await pressControl(page, 'Highlight green');
