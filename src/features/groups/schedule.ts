@@ -1,0 +1,73 @@
+import {findPlan} from '@/content/plans/catalog';
+import type {FastPlan} from '@/content/plans/types';
+import {buildFast} from '@/features/fasting/fastRules';
+import {getLentDates} from '@/features/fasting/lent';
+import type {Fast} from '@/features/fasting/types';
+import {
+  addLocalDays,
+  countDaysBetween,
+  toTimestamp,
+  type LocalDate,
+} from '@/lib/dates/localDate';
+import {MAX_START_DAYS_AHEAD, type Group} from '@contracts/groups';
+
+export type GroupSchedule = Pick<Group, 'planId' | 'startDate'>;
+
+/**
+ * Returns the unstored fast that the group's days count from. It starts at midnight in the
+ * viewer's `timeZone`. Null when this version of the app lacks `planId`.
+ */
+export function buildGroupFast(
+  {planId, startDate}: GroupSchedule,
+  timeZone: string,
+): Fast | null {
+  const plan = findPlan(planId);
+  if (!plan) return null;
+  const startAt = toTimestamp(startDate, '00:00', timeZone);
+  return buildFast('group', startAt, {planId: plan.id, timeZone});
+}
+
+export function getLastDate(plan: FastPlan, startDate: LocalDate): LocalDate {
+  return plan.id === 'lent'
+    ? getLentDates(startDate).holySaturday
+    : addLocalDays(startDate, plan.durationDays - 1);
+}
+
+/** Returns Ash Wednesday for Lent, and otherwise `chosenDate`. */
+export function getStartDate(
+  plan: FastPlan,
+  chosenDate: LocalDate,
+  today: LocalDate,
+): LocalDate {
+  return plan.id === 'lent' ? getLentDates(today).ashWednesday : chosenDate;
+}
+
+export function findStartDateError(
+  plan: FastPlan,
+  startDate: LocalDate,
+  today: LocalDate,
+): 'startTooEarly' | 'startTooLate' | null {
+  // The server counts from the UTC date, which can be one day behind `today`.
+  if (countDaysBetween(today, startDate) >= MAX_START_DAYS_AHEAD) {
+    return 'startTooLate';
+  }
+  return getLastDate(plan, startDate) < today ? 'startTooEarly' : null;
+}
+
+/** Returns the groups whose fast has not finished, earliest start first, then the rest, latest first. */
+export function partitionGroups<Item extends GroupSchedule>(
+  groups: readonly Item[],
+  today: LocalDate,
+): {currentGroups: Item[]; finishedGroups: Item[]} {
+  const isFinished = ({planId, startDate}: Item) => {
+    const plan = findPlan(planId);
+    return plan !== undefined && getLastDate(plan, startDate) < today;
+  };
+  const sortedGroups = [...groups].sort((first, second) =>
+    countDaysBetween(second.startDate, first.startDate),
+  );
+  return {
+    currentGroups: sortedGroups.filter(group => !isFinished(group)),
+    finishedGroups: sortedGroups.filter(isFinished).reverse(),
+  };
+}
