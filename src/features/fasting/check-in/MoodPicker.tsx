@@ -50,6 +50,8 @@ export function MoodPicker({value, onChange}: MoodPickerProps) {
             <Icon name={icon} size={26} color={tone} />
             <ThemedText
               variant="footnote"
+              isCentered
+              style={styles.label}
               color={isSelected ? 'text' : 'textSecondary'}>
               {t(`moods.${mood}`)}
             </ThemedText>
@@ -62,9 +64,10 @@ export function MoodPicker({value, onChange}: MoodPickerProps) {
 
 const styles = StyleSheet.create({
   group: {gap: SPACING.xs},
+  // Evens out the tiles' widths, while large text can still widen and wrap them.
+  label: {minWidth: 54},
   option: {
     flexGrow: 1,
-    minWidth: '17%',
     alignItems: 'center',
     gap: 6,
     paddingHorizontal: 1,

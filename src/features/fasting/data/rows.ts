@@ -1,8 +1,8 @@
-import {tzOffset} from '@date-fns/tz';
 import {z} from 'zod';
 
 import {FAST_PLANS} from '@/content/plans/catalog';
 import type {SqlWriter} from '@/lib/database/types';
+import {isKnownTimeZone} from '@/lib/dates/timeZone';
 import {intervalSchema} from '@contracts/fastingIntervals';
 import {POST_MESSAGE_LIMITS} from '@contracts/feed';
 import {idSchema} from '@contracts/identifiers';
@@ -46,9 +46,7 @@ export const fastRowSchema = z
     ),
     restIntervals: createJsonColumnSchema(z.array(intervalSchema).max(6)),
     plannedEndAt: epochMsSchema,
-    timeZone: z
-      .string()
-      .refine(timeZone => !Number.isNaN(tzOffset(timeZone, new Date(0)))),
+    timeZone: z.string().refine(isKnownTimeZone),
     eatingWindowStart: localTimeSchema.nullable(),
     eatingWindowEnd: localTimeSchema.nullable(),
     intention: createTextSchema(INTENTION_LIMITS),
