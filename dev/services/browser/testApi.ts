@@ -1,3 +1,4 @@
+import {prepareDatabase} from '@/lib/database/database';
 import type {SqlParams} from '@/lib/database/types';
 import type {LocalNotification, Services} from '@/services/types';
 import {insertSampleData} from '@test/fixtures/sampleData';
@@ -32,13 +33,17 @@ export function exposeTestApi(
     runSql: async (sql, params) =>
       (await databaseFiles.openUserDatabase()).getAll(sql, params),
     loadSampleData: async scale => {
-      const connection = await databaseFiles.openUserDatabase();
+      const database = await prepareDatabase(
+        await databaseFiles.openUserDatabase(),
+      );
       const options = {
         now: clock.getNow(),
         timeZone: clock.getTimeZone(),
         scale,
       };
-      await insertSampleData(connection, options);
+      await database.write(transaction =>
+        insertSampleData(transaction, options),
+      );
     },
     signIn: signInTestLogin,
     listNotifications: pushService.listPending,
