@@ -1,4 +1,3 @@
-import * as Linking from 'expo-linking';
 import {useTranslation} from 'react-i18next';
 
 import {Button} from '@/components/Button';
@@ -9,8 +8,8 @@ import {Screen} from '@/components/Screen';
 import {ScreenHeader} from '@/components/ScreenHeader';
 import {Section} from '@/components/Section';
 import {ThemedText} from '@/components/ThemedText';
-import {useToast} from '@/components/Toast';
-import {getSupportEmail} from '@/lib/environment';
+
+import {useContactSupport} from './useContactSupport';
 
 const GUIDELINES = [
   {key: 'kindness', icon: 'heart', tone: 'rose'},
@@ -21,18 +20,7 @@ const GUIDELINES = [
 
 export function GuidelinesScreen() {
   const {t} = useTranslation('account');
-  const showToast = useToast();
-
-  function openSupportEmail() {
-    const email = getSupportEmail();
-    Linking.openURL(`mailto:${email}`).catch(() =>
-      showToast({
-        message: t('guidelines.contactFailed', {email}),
-        isError: true,
-      }),
-    );
-  }
-
+  const openSupportEmail = useContactSupport();
   return (
     <Screen
       header={

@@ -1,4 +1,6 @@
 export const fasting = {
+  // An export without private text leaves the subject of a non-food fast empty.
+  unnamedSubject: 'Something other than food',
   moods: {
     '1': 'Struggling',
     '2': 'Weary',

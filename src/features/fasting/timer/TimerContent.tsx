@@ -61,7 +61,11 @@ export function TimerContent({fast, extras, onOpenSheet}: TimerContentProps) {
             items={
               fast.nonFoodSubject === null
                 ? plan.rules
-                : [t('timer.nonFoodRule', {subject: fast.nonFoodSubject})]
+                : [
+                    t('timer.nonFoodRule', {
+                      subject: fast.nonFoodSubject || t('unnamedSubject'),
+                    }),
+                  ]
             }
           />
         </Card>

@@ -39,7 +39,10 @@ export function FastSummaryCard({fast}: {fast: Fast}) {
           />
         )}
         {nonFoodSubject !== null && (
-          <Fact label={t('story.nonFood')} value={nonFoodSubject} />
+          <Fact
+            label={t('story.nonFood')}
+            value={nonFoodSubject || t('unnamedSubject', {ns: 'fasting'})}
+          />
         )}
         {pauseStartTimes.length > 0 && (
           <Fact

@@ -84,7 +84,7 @@ export async function findJournalEntry(
   return row && parseRow(row);
 }
 
-function buildSearchText(entry: JournalEntry): string {
+export function buildSearchText(entry: JournalEntry): string {
   return normalizeSearchText(
     [
       entry.title,
