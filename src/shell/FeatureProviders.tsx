@@ -6,6 +6,7 @@ import {PassageTextContext} from '@/features/fasting/PassageTextContext';
 import {PresenceSync} from '@/features/feed/presence/PresenceSync';
 import {ReflectionGateContext} from '@/features/fasting/ReflectionGateContext';
 import {JournalLockGate} from '@/features/journal/lock/JournalLockGate';
+import {GroupSync} from '@/features/groups/GroupSync';
 import {JournalLockProvider} from '@/features/journal/lock/JournalLockProvider';
 import {PlayerProvider} from '@/features/worship/playback/PlayerProvider';
 
@@ -23,6 +24,7 @@ export function FeatureProviders({children}: PropsWithChildren) {
         </PlayerProvider>
       </JournalLockProvider>
       <PresenceSync />
+      <GroupSync />
     </AccountProvider>
   );
 }

@@ -9,6 +9,7 @@ import {DailyVerseCard} from '@/features/bible/daily-verse/DailyVerseCard';
 import {StreakPill} from '@/features/bible/habit/StreakPill';
 import {FastHero} from '@/features/fasting/home/FastHero';
 import {FastHomeCards} from '@/features/fasting/home/FastHomeCards';
+import {HomeGroupRow} from '@/features/groups/HomeGroupRow';
 import {DailyPromptRow} from '@/features/journal/DailyPromptRow';
 import {ReadingPlanRow} from '@/features/reading-plans/ReadingPlanRow';
 import {formatLocalDate} from '@/lib/dates/format';
@@ -54,6 +55,7 @@ export function HomeScreen() {
         </ScreenHeader>
       }>
       <FastHomeCards />
+      <HomeGroupRow />
       <DailyVerseCard />
       <ReadingPlanRow />
       <RowGroup>
