@@ -54,8 +54,8 @@ test('history of five years', async ({page}) => {
 
 test('story of a fast', async ({page}) => {
   await openSampleHistory(page, 0.05);
-  await visitPath(page, '/history/sample-fast-5');
-  await captureScreen(page, 'history/story', {fullHeight: 3600});
+  await visitPath(page, '/history/sample-fast-1');
+  await captureScreen(page, 'history/story', {fullHeight: 5200});
   await pressControl(page, 'Correct times');
   await page.getByLabel('End date').fill('2026-01-01');
   await pressControl(page, 'Save');

@@ -12,6 +12,7 @@ import {
 import type {Fast} from '@/features/fasting/types';
 import {useClockValue} from '@/services/ClockProvider';
 import type {Tone} from '@/styles/themes';
+import {SPACING} from '@/styles/tokens';
 
 /** `ended_early` has no warning color, because it is not a failure. */
 const PHASE_APPEARANCE: Record<FastPhase, {icon: IconName; tone: Tone}> = {
@@ -36,17 +37,17 @@ export function useFastStatus(fast: Fast) {
   };
 }
 
-/** The fast's status, and beside it the user's answer from the end sheet. */
-export function FastStatus({fast}: {fast: Fast}) {
+/** The fast's status, and beside it the user's answer from the end sheet and `detail`. */
+export function FastStatus({fast, detail}: {fast: Fast; detail?: string}) {
   const {phase, phaseLabel, answerLabel} = useFastStatus(fast);
   return (
-    <Row gap="sm" isWrapping>
+    <Row isWrapping style={{columnGap: SPACING.md, rowGap: SPACING.xs}}>
       <Badge {...PHASE_APPEARANCE[phase]} label={phaseLabel} />
-      {!!answerLabel && (
-        <ThemedText variant="caption" color="textTertiary">
-          {answerLabel}
+      {[answerLabel, detail].filter(Boolean).map(text => (
+        <ThemedText key={text} variant="caption" color="textTertiary">
+          {text}
         </ThemedText>
-      )}
+      ))}
     </Row>
   );
 }

@@ -89,6 +89,8 @@ export const history = {
     title: 'Add a past fast',
     subtitle: 'One you kept without the timer',
     plan: 'Closest plan',
+    planSummary: 'Closest plan: {{type}}, {{dayCount}} days',
+    refused: 'Not added yet. Check the start and end above.',
     submit: 'Add to History',
     done: 'Fast added',
     view: 'View',

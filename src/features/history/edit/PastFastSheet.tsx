@@ -99,7 +99,10 @@ export function PastFastSheet({onClose}: {onClose(): void}) {
       onClose={onClose}>
       <Column gap="sm">
         <ThemedText variant="label" color="textSecondary">
-          {t('add.plan')}
+          {t('add.planSummary', {
+            type: translateFasting(`types.${plan.type}`),
+            dayCount: plan.durationDays,
+          })}
         </ThemedText>
         <ChipGroup
           label={t('add.plan')}
@@ -124,6 +127,12 @@ export function PastFastSheet({onClose}: {onClose(): void}) {
         error={addition.error}
       />
       <StartOptionFields plan={plan} control={control} />
+      {isFastRefusal(addition.error) && (
+        // On a small screen, the refusal itself has scrolled out of view.
+        <ThemedText variant="caption" color="rose" isCentered>
+          {t('add.refused')}
+        </ThemedText>
+      )}
       <Button
         label={t('add.submit')}
         isBusy={addition.isPending}

@@ -36,7 +36,7 @@ export function HeatmapCard({months}: {months: MonthActivity[]}) {
       ? {backgroundColor: colors.border, opacity: 0.7}
       : {
           backgroundColor: colors[tone],
-          opacity: 0.1 + (0.9 * practiceCount) / practices.length,
+          opacity: 0.22 + (0.78 * practiceCount) / practices.length,
         };
   }
 

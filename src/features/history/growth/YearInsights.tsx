@@ -34,7 +34,11 @@ export function YearInsights({firstActivityAt}: {firstActivityAt: number}) {
   return (
     <>
       <Row gap="sm">
-        <ThemedText role="heading" variant="subheading" style={{flex: 1}}>
+        <ThemedText
+          role="heading"
+          variant="subheading"
+          maxFontSizeMultiplier={1.2}
+          style={{flex: 1}}>
           {t('year.range', {
             first: formatMonth(firstMonthStart),
             last: formatMonth(lastMonthStart),

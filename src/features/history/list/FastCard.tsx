@@ -29,12 +29,13 @@ export function FastCard({fast, checkInCount}: FastSummary) {
   const details = [
     today.startsWith(year) ? range : `${range}, ${year}`,
     t('daysDone', {daysDone, total: fast.durationDays}),
-    checkInCount > 0 && t('checkInCount', {count: checkInCount}),
-  ].filter(Boolean);
+  ];
+  const checkInLabel =
+    checkInCount > 0 ? t('checkInCount', {count: checkInCount}) : undefined;
 
   return (
     <PressableCard
-      label={[title, phaseLabel, answerLabel, ...details]
+      label={[title, phaseLabel, answerLabel, ...details, checkInLabel]
         .filter(Boolean)
         .join(', ')}
       onPress={() => openFastStory(fast.id)}>
@@ -52,7 +53,7 @@ export function FastCard({fast, checkInCount}: FastSummary) {
               {details.join(' · ')}
             </ThemedText>
           </Column>
-          <FastStatus fast={fast} />
+          <FastStatus fast={fast} detail={checkInLabel} />
         </Column>
       </Row>
     </PressableCard>

@@ -48,7 +48,7 @@ export function HoursBreakdown() {
       </Row>
       <Row isWrapping style={styles.legend}>
         {segments.map(({label, fastingMs, backgroundColor}) => (
-          <Row key={label} accessible gap="xs">
+          <Row key={label} accessible gap="xs" style={styles.legendItem}>
             <View style={[styles.swatch, {backgroundColor}]} />
             <ThemedText variant="caption" color="textSecondary">
               {t('breakdown.item', {label, hours: formatHours(fastingMs)})}
@@ -64,5 +64,6 @@ const styles = StyleSheet.create({
   card: {gap: SPACING.md},
   bar: {height: 10, gap: 2, borderRadius: RADIUS.pill, overflow: 'hidden'},
   legend: {columnGap: SPACING.lg, rowGap: SPACING.xs},
+  legendItem: {minWidth: '45%'},
   swatch: {width: 8, height: 8, marginRight: 2, borderRadius: RADIUS.pill},
 });
