@@ -1,1 +1,6 @@
-export {FastScreen as default} from '@/features/fasting/timer/FastScreen';
+import {FastScreen} from '@/features/fasting/timer/FastScreen';
+import {FastSharingCard} from '@/features/feed/sharing/FastSharingCard';
+
+export default function FastRoute() {
+  return <FastScreen renderExtras={fast => <FastSharingCard fast={fast} />} />;
+}

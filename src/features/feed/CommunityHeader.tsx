@@ -1,8 +1,11 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 
 import {HeaderTabs} from '@/components/HeaderTabs';
 import {ScreenHeader} from '@/components/ScreenHeader';
 import {TextSpan} from '@/components/ThemedText';
+import {THEMES} from '@/styles/themes';
+import {RADIUS, SPACING} from '@/styles/tokens';
 import {TEXT_VARIANTS} from '@/styles/typography';
 
 const VIEWS = ['feed', 'groups'] as const;
@@ -25,14 +28,25 @@ export function CommunityHeader({
   const {t} = useTranslation('feed');
   return (
     <ScreenHeader
-      eyebrow={t(isOffline ? 'header.offline' : 'header.eyebrow')}
+      eyebrow={
+        isOffline ? (
+          t('header.offline')
+        ) : (
+          <>
+            <View style={styles.dotFrame}>
+              <View style={styles.dot} />
+            </View>
+            {t('header.eyebrow')}
+          </>
+        )
+      }
       title={
         fastingCount === undefined ? (
           t('title')
         ) : (
           <TextSpan style={TEXT_VARIANTS.display}>
             {t('header.count', {fastingCount})}{' '}
-            <TextSpan style={[TEXT_VARIANTS.subheading, {lineHeight: 46}]}>
+            <TextSpan style={styles.countLabel}>
               {t('header.fastingNow')}
             </TextSpan>
           </TextSpan>
@@ -48,3 +62,18 @@ export function CommunityHeader({
     </ScreenHeader>
   );
 }
+
+const styles = StyleSheet.create({
+  // A view inside text ignores margins on the phone, so the frame holds the gap.
+  dotFrame: {width: 10 + SPACING.sm, height: 10},
+  dot: {
+    width: 10,
+    height: 10,
+    borderRadius: RADIUS.pill,
+    backgroundColor: THEMES.dark.colors.emerald,
+  },
+  countLabel: {
+    ...TEXT_VARIANTS.subheading,
+    lineHeight: TEXT_VARIANTS.display.lineHeight,
+  },
+});

@@ -1,5 +1,6 @@
 import {
   collection,
+  documentId,
   limit,
   orderBy,
   query,
@@ -11,15 +12,13 @@ import {
 import {COLLECTIONS} from '@contracts/collections';
 import type {FeedPost} from '@contracts/feed';
 
-export const FEED_PAGE_SIZE = 20;
+import {FEED_PAGE_SIZE} from './feedPages';
 
-export type FeedCursor = Pick<FeedPost, 'createdAt' | 'expiresAt'>;
-
-/** Returns one page of the visible posts, newest first. */
+/** Returns one page of the visible posts, newest first, starting after the post `cursor`. */
 export function createFeedQuery(
   firestore: Firestore,
   now: number,
-  cursor?: FeedCursor,
+  cursor?: FeedPost,
 ) {
   return query(
     collection(firestore, COLLECTIONS.feedPosts),
@@ -27,7 +26,24 @@ export function createFeedQuery(
     where('expiresAt', '>', now),
     orderBy('createdAt', 'desc'),
     orderBy('expiresAt', 'desc'),
-    ...(cursor ? [startAfter(cursor.createdAt, cursor.expiresAt)] : []),
+    // Posts of the same millisecond need the id to keep their order across pages.
+    orderBy(documentId(), 'desc'),
+    ...(cursor
+      ? [startAfter(cursor.createdAt, cursor.expiresAt, cursor.id)]
+      : []),
     limit(FEED_PAGE_SIZE),
+  );
+}
+
+/** Returns the prays of `userId` among `postIds`, which holds 1 to 30 ids. */
+export function createPraysQuery(
+  firestore: Firestore,
+  userId: string,
+  postIds: string[],
+) {
+  return query(
+    collection(firestore, COLLECTIONS.prays),
+    where('userId', '==', userId),
+    where('postId', 'in', postIds),
   );
 }

@@ -5,7 +5,7 @@ import {AppState} from 'react-native';
 
 import {useToast} from '@/components/Toast';
 import type {Member} from '@/features/account/session/settings';
-import {useAccount} from '@/features/account/useAccount';
+import {useAccount, useSession} from '@/features/account/useAccount';
 import {
   useActionOutcome,
   useActionQueue,
@@ -37,6 +37,7 @@ export function PresenceSync() {
 
 function MemberPresence(props: PresenceProps) {
   usePresenceUpdates(props);
+  useSignOutWithdrawal(props.member.userId);
   usePresenceOutcomes(props.fast);
   return null;
 }
@@ -65,6 +66,27 @@ function usePresenceUpdates({member, fast}: PresenceProps): void {
     });
     return () => subscription.remove();
   }, []);
+}
+
+/** A signed-out phone cannot end the fast on the server, so the fast leaves it first. */
+function useSignOutWithdrawal(userId: string): void {
+  const {clock} = useServices();
+  const session = useSession();
+  const queue = useActionQueue();
+  useEffect(
+    () =>
+      session.addSignOutTask(() =>
+        queuePresence({
+          userId,
+          presence: null,
+          now: clock.getNow(),
+          enqueue: async (action, options) => {
+            await queue.submit(action, options);
+          },
+        }),
+      ),
+    [clock, queue, session, userId],
+  );
 }
 
 function usePresenceOutcomes(fast: Fast | null): void {

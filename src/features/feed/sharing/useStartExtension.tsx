@@ -15,7 +15,7 @@ export function useStartExtension(): StartExtension | undefined {
   const {t} = useTranslation('feed');
   const member = useAccount();
   const enableSharing = useEnableSharing();
-  const {control, handleSubmit, hasUnsavedText} = useMessageForm();
+  const {control, handleSubmit, reset, hasUnsavedText} = useMessageForm();
   const [sharingChoice, setSharingChoice] = useState<boolean | null>(null);
   if (!member) return undefined;
 
@@ -23,6 +23,10 @@ export function useStartExtension(): StartExtension | undefined {
   const isShared = sharingChoice ?? profile.shareInFeed;
   return {
     hasUnsavedText: isShared && hasUnsavedText,
+    reset: () => {
+      reset();
+      setSharingChoice(null);
+    },
     renderFields: plan => (
       <>
         <RowGroup>
