@@ -16,7 +16,7 @@ import {FeedView} from './list/FeedView';
 
 interface CommunityScreenProps {
   /** Draws the whole screen under `header`, for a member only. */
-  GroupsView?: ComponentType<{header: ReactNode}>;
+  GroupsView: ComponentType<{header: ReactNode}>;
 }
 
 export function CommunityScreen({GroupsView}: CommunityScreenProps) {
@@ -55,7 +55,7 @@ export function CommunityScreen({GroupsView}: CommunityScreenProps) {
       onChangeView={nextView => router.setParams({view: nextView})}
     />
   );
-  return view === 'groups' && GroupsView ? (
+  return view === 'groups' ? (
     <GroupsView header={header} />
   ) : (
     <FeedView key={member.userId} header={header} userId={member.userId} />
