@@ -1,0 +1,1 @@
+export {DataSettingsScreen as default} from '@/features/settings/DataSettingsScreen';
