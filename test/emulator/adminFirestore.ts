@@ -4,6 +4,8 @@ import {getFirestore} from 'firebase-admin/firestore';
 import {getEmulatorHost, PROJECT_ID} from './environment';
 
 getEmulatorHost('FIRESTORE_EMULATOR_HOST');
+// Without this, Google's auth library looks for a cloud metadata server.
+process.env.METADATA_SERVER_DETECTION = 'none';
 
 /** Bypasses the rules. Test files share its data, so never clear it. */
 export const adminFirestore = getFirestore(
