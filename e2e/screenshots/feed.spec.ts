@@ -18,8 +18,6 @@ import {
 } from '../support/app';
 import {captureScreen} from '../support/capture';
 
-// These tests empty the one feed, so they must not overlap.
-test.describe.configure({mode: 'default'});
 test.beforeEach(deleteAllPosts);
 
 const POSTS = [

@@ -45,9 +45,7 @@ describe('the list', () => {
   test('replaces the empty state with a post as it arrives', async () => {
     await renderMember('/community');
     await screen.findByText('It’s quiet right now');
-    await waitForServer(() =>
-      insertPost({displayName: 'Naomi', country: 'NG', day: 3}),
-    );
+    await insertPost({displayName: 'Naomi', country: 'NG', day: 3});
     expect(
       await screen.findByText(/^Nigeria · .* · Day 3 of 7$/),
     ).toBeOnTheScreen();
@@ -103,7 +101,7 @@ describe('the list', () => {
     await screen.findByText('Naomi');
     await scrollList(40);
 
-    await waitForServer(() => insertPost({displayName: 'Boaz'}));
+    await insertPost({displayName: 'Boaz'});
     await screen.findByRole('button', {name: '1 new post'});
     expect(screen.queryByText('Boaz')).toBeNull();
 
@@ -117,12 +115,8 @@ describe('the list', () => {
     await screen.findByText('Naomi');
     fireEvent(getList(), 'touchStart');
 
-    await waitForServer(async () => {
-      await insertPost({displayName: 'Boaz'});
-      await adminFirestore
-        .doc(`feedPosts/${post.id}`)
-        .update({message: 'Amen'});
-    });
+    await insertPost({displayName: 'Boaz'});
+    await adminFirestore.doc(`feedPosts/${post.id}`).update({message: 'Amen'});
     await screen.findByText('Amen');
     expect(screen.queryByText('Boaz')).toBeNull();
 
@@ -157,9 +151,7 @@ describe('Pray', () => {
 
     await setOnline(services, true);
     await waitForPrayCount(post, 1);
-    await waitForServer(() =>
-      adminFirestore.doc(`feedPosts/${post.id}`).update({message: 'Amen'}),
-    );
+    await adminFirestore.doc(`feedPosts/${post.id}`).update({message: 'Amen'});
     await screen.findByText('Amen');
     expect(screen.getByText('1 praying')).toBeOnTheScreen();
   });

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Card} from '@/components/Card';
 import {FormTextField} from '@/components/TextField';
 import {ThemedText} from '@/components/ThemedText';
+import type {PlanId} from '@/content/plans/types';
 import {PostHeader} from '@/features/account/PostHeader';
 import {POST_MESSAGE_LIMITS} from '@contracts/feed';
 import type {UserProfile} from '@contracts/profile';
@@ -13,7 +14,7 @@ import type {MessageValues} from './useMessageForm';
 interface MessageFieldsProps {
   control: Control<MessageValues>;
   profile: UserProfile;
-  planId: string;
+  planId: PlanId;
   day: number;
 }
 
@@ -38,6 +39,7 @@ export function MessageFields({
         // TextField words the length error itself, so any other error is the filter's.
         error={errors.message && t('sharing.messageBlocked')}
         multiline
+        style={{minHeight: 76}}
       />
       <Card style={{borderStyle: 'dashed'}}>
         <ThemedText variant="footnote" color="textTertiary">

@@ -42,7 +42,7 @@ export function MessageSheet({fast, member, onClose}: MessageSheetProps) {
       });
       await enableSharing();
     },
-    onSuccess: onClose,
+    onSuccess: () => onClose(),
   });
 
   const isShared = isSharedBy(fast, member);

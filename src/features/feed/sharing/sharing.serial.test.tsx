@@ -89,7 +89,7 @@ describe('the timer’s card', () => {
   test('counts the people who are praying', async () => {
     const {postId} = await renderMemberFast();
     await screen.findByText('You’re in the feed');
-    await waitForServer(() => insertPray(postId));
+    await insertPray(postId);
     expect(
       await screen.findByText('1 person is praying for you'),
     ).toBeOnTheScreen();
@@ -136,9 +136,7 @@ describe('the timer’s card', () => {
   test('tells the author that the post is hidden, and a refresh keeps it hidden', async () => {
     const {postId, readPost, services} = await renderMemberFast();
     await screen.findByText('You’re in the feed');
-    await waitForServer(() =>
-      Promise.all([1, 2, 3].map(() => insertReport(postId))),
-    );
+    await Promise.all([1, 2, 3].map(() => insertReport(postId)));
     await screen.findByText('Your post is hidden');
     const {expiresAt} = await readPost();
 

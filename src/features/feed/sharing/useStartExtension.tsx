@@ -1,10 +1,13 @@
-import {useState} from 'react';
+import {useState, type ComponentProps} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {RowGroup} from '@/components/Card';
 import {SwitchRow} from '@/components/ListRow';
 import {useAccount} from '@/features/account/useAccount';
+import {buildOpenFast} from '@/features/fasting/fastRules';
+import {getFastDay} from '@/features/fasting/progress';
 import type {StartExtension} from '@/features/fasting/start/startExtension';
+import {useCurrentMinute, useTimeZone} from '@/services/ClockProvider';
 
 import {MessageFields} from './MessageFields';
 import {useEnableSharing} from './useEnableSharing';
@@ -44,11 +47,10 @@ export function useStartExtension(): StartExtension | undefined {
           />
         </RowGroup>
         {isShared && (
-          <MessageFields
+          <StartMessageFields
             control={control}
             profile={profile}
             planId={plan.id}
-            day={1}
           />
         )}
       </>
@@ -63,4 +65,13 @@ export function useStartExtension(): StartExtension | undefined {
       return {userId, isShared, feedMessage: values.message || null};
     },
   };
+}
+
+/** Previews the first day that the post will show, which is not 1 for a late start of Lent. */
+function StartMessageFields(
+  props: Omit<ComponentProps<typeof MessageFields>, 'day'>,
+) {
+  const options = {planId: props.planId, timeZone: useTimeZone()};
+  const fast = buildOpenFast('preview', useCurrentMinute(), options);
+  return <MessageFields {...props} day={getFastDay(fast, fast.startAt)} />;
 }
