@@ -54,8 +54,14 @@ test('history of five years', async ({page}) => {
 
 test('story of a fast', async ({page}) => {
   await openSampleHistory(page, 0.05);
+  await page.evaluate(() =>
+    globalThis.horebDev.runSql(
+      `INSERT INTO highlights SELECT 'Dan', 1, 8, 'yellow', startAt, startAt
+       FROM fasts WHERE id = 'sample-fast-1'`,
+    ),
+  );
   await visitPath(page, '/history/sample-fast-1');
-  await captureScreen(page, 'history/story', {fullHeight: 5200});
+  await captureScreen(page, 'history/story', {fullHeight: 2400});
   await pressControl(page, 'Correct times');
   await page.getByLabel('End date').fill('2026-01-01');
   await pressControl(page, 'Save');

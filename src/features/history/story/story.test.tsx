@@ -32,6 +32,10 @@ function renderStory({fast = FAST, url = `/history/${fast.id}`} = {}) {
           createCheckIn({fastId, at: startAt + DAY_MS, mood: 4}),
         ],
       );
+      await transaction.run(
+        "INSERT INTO highlights VALUES ('John', 11, 35, 'yellow', ?, 0)",
+        [startAt + HOUR_MS],
+      );
       await insertJournalEntries(transaction, [
         createJournalEntry({
           fastId,
@@ -50,6 +54,18 @@ it('shows the intention and the closing reflection', async () => {
 
   expect(await screen.findByText(FAST.intention)).toBeOnTheScreen();
   expect(await screen.findByText(FAST.reflection)).toBeOnTheScreen();
+});
+
+it('quotes a verse that was highlighted during the fast', async () => {
+  await renderStory();
+
+  expect(await screen.findByText('Jesus wept.')).toBeOnTheScreen();
+});
+
+it('opens the correction form from a link', async () => {
+  await renderStory({url: `/history/${FAST.id}?action=correct`});
+
+  expect(await screen.findByLabelText('Start date')).toBeOnTheScreen();
 });
 
 it('gives the mood chart a text equivalent', async () => {
