@@ -1,4 +1,3 @@
-import {router} from 'expo-router';
 import {useTranslation} from 'react-i18next';
 
 import {IconButton} from '@/components/Button';
@@ -7,10 +6,9 @@ import {ScreenHeader} from '@/components/ScreenHeader';
 import {formatDuration} from '@/features/fasting/durationFormat';
 import {getFastProgress} from '@/features/fasting/progress';
 import type {Fast} from '@/features/fasting/types';
+import {countDaysBetween, type LocalDate} from '@/lib/dates/localDate';
 import {useClockValue} from '@/services/ClockProvider';
 import type {Group} from '@contracts/groups';
-
-import {getGroupHref} from '../navigation';
 
 interface GroupHeaderProps {
   group: Group;
@@ -20,16 +18,20 @@ interface GroupHeaderProps {
 }
 
 /** Returns the countdown or the group's day, or null when there is neither. */
-function useScheduleStat(groupFast: Fast | null) {
+function useScheduleStat(groupFast: Fast | null, startDate: LocalDate) {
   const {t} = useTranslation('groups');
   const {t: translateFasting} = useTranslation('fasting');
-  return useClockValue(({now}) => {
+  return useClockValue(({now, today}) => {
     if (!groupFast) return null;
     const {phase, currentDay} = getFastProgress(groupFast, now);
+    const dayCount = countDaysBetween(today, startDate);
     switch (phase) {
       case 'scheduled':
         return {
-          value: formatDuration(groupFast.startAt - now, translateFasting),
+          value:
+            dayCount > 1
+              ? translateFasting('dayCount', {count: dayCount})
+              : formatDuration(groupFast.startAt - now, translateFasting),
           label: t('detail.untilStart'),
         };
       case 'active':
@@ -52,29 +54,20 @@ export function GroupHeader({
   onOpenMenu,
 }: GroupHeaderProps) {
   const {t} = useTranslation('groups');
-  const scheduleStat = useScheduleStat(groupFast);
+  const scheduleStat = useScheduleStat(groupFast, group.startDate);
   const count = group.memberIds.length;
   return (
     <ScreenHeader
       title={group.name}
       titleStyle="compact"
       hasBackButton
-      mountainHeight={56}
       actions={
-        <>
-          <IconButton
-            label={t('invite.open')}
-            icon="qr-code-outline"
-            variant="header"
-            onPress={() => router.push(getGroupHref(group.id, 'invite'))}
-          />
-          <IconButton
-            label={t('detail.menu')}
-            icon="ellipsis-horizontal"
-            variant="header"
-            onPress={onOpenMenu}
-          />
-        </>
+        <IconButton
+          label={t('detail.menu')}
+          icon="ellipsis-horizontal"
+          variant="header"
+          onPress={onOpenMenu}
+        />
       }>
       <HeaderStats
         stats={[

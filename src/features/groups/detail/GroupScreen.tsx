@@ -34,7 +34,8 @@ function GroupContent({group, userId, ...status}: LoadedGroupProps) {
   const groupFast = buildGroupFast(group, useTimeZone());
   const {note} = group;
   const isLeader = userId === group.leaderId;
-  const isInviteFirst = isLeader && group.memberIds.length < MAX_MEMBER_COUNT;
+  const isInviteCardFirst =
+    isLeader && group.memberIds.length < MAX_MEMBER_COUNT;
   const sheetProps = {group, onClose: () => setSheet(null)};
 
   return (
@@ -61,7 +62,7 @@ function GroupContent({group, userId, ...status}: LoadedGroupProps) {
           )
         }>
         <SyncStatus {...status} groupId={group.id} />
-        {isInviteFirst && <InviteCard group={group} />}
+        {isInviteCardFirst && <InviteCard group={group} />}
         {note && (
           <NoteCard
             note={note}
@@ -87,7 +88,7 @@ function GroupContent({group, userId, ...status}: LoadedGroupProps) {
           members={members}
           isOffline={isOffline}
         />
-        {!isInviteFirst && <InviteCard group={group} />}
+        {!isInviteCardFirst && <InviteCard group={group} />}
       </Screen>
       {sheet === 'menu' && (
         <GroupMenu {...sheetProps} isLeader={isLeader} onOpenSheet={setSheet} />

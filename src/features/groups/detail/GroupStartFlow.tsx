@@ -48,7 +48,6 @@ export function GroupStartFlow({
               <Banner
                 icon="eye"
                 tone="primary"
-                title={t('fast.visibilityTitle', {name: group.name})}
                 message={t('fast.visibility')}
               />
               {sharingExtension.renderFields(plan)}

@@ -1,12 +1,12 @@
 import {useKeepAwake} from 'expo-keep-awake';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 import {SafeAreaView} from 'react-native-safe-area-context';
 
 import {IconButton} from '@/components/Button';
 import {Icon} from '@/components/Icon';
 import {Column, Row} from '@/components/Layout';
+import {QrCode} from '@/components/QrCode';
 import {HeaderGradient, navigateBack} from '@/components/ScreenHeader';
 import {ThemedText} from '@/components/ThemedText';
 import {THEMES} from '@/styles/themes';
@@ -103,11 +103,10 @@ function QrCodeContent({group, isOffline}: LoadedGroupProps) {
             role="img"
             aria-label={t('invite.qrLabel', {name: group.name})}
             style={[styles.panel, {padding: panelSize * QUIET_ZONE_FRACTION}]}>
-            <QRCode
+            <QrCode
               value={createInviteLink(group.code)}
               size={panelSize * (1 - 2 * QUIET_ZONE_FRACTION)}
               color={QR_COLOR}
-              backgroundColor={QR_BACKGROUND}
             />
           </View>
           <Column style={{width: panelSize, gap: SPACING.lg * scale}}>

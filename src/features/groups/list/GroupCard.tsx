@@ -24,37 +24,40 @@ export function GroupCard({group}: {group: Group}) {
     planTitle,
     memberCount,
     stageLabel,
-    isLeader && t('list.leading'),
+    isLeader && t('leader'),
     isPending && t('list.pending'),
   ];
   return (
     <PressableCard
       label={label.filter(Boolean).join(', ')}
       onPress={() => router.push(getGroupHref(group.id))}>
-      <Row gap="md">
-        <IconTile name={appearance.icon} tone={appearance.tone} size={48} />
-        <Column gap="sm" isFlexible>
-          <Column>
-            <ThemedText variant="subheading">{group.name}</ThemedText>
+      <Column gap="md">
+        <Row gap="md">
+          <IconTile name={appearance.icon} tone={appearance.tone} size={48} />
+          <Column isFlexible>
+            <ThemedText variant="subheading" maxFontSizeMultiplier={1.4}>
+              {group.name}
+            </ThemedText>
             <ThemedText variant="caption" color="textTertiary">
-              {planTitle} · {memberCount}
+              {planTitle}
             </ThemedText>
           </Column>
-          <Row gap="sm" isWrapping>
-            {!!stageLabel && (
-              <Badge
-                label={stageLabel}
-                tone={phase === 'active' ? 'emerald' : 'sky'}
-              />
-            )}
-            {isLeader && <Badge label={t('list.leading')} icon="star" />}
-            {isPending && (
-              <Badge label={t('list.pending')} icon="time" tone="amber" />
-            )}
-          </Row>
-        </Column>
-        <Icon name="chevron-forward" size={18} color="textTertiary" />
-      </Row>
+          <Icon name="chevron-forward" size={18} color="textTertiary" />
+        </Row>
+        <Row gap="xs" isWrapping>
+          {!!stageLabel && (
+            <Badge
+              label={stageLabel}
+              tone={phase === 'active' ? 'emerald' : 'sky'}
+            />
+          )}
+          <Badge label={memberCount} />
+          {isLeader && <Badge label={t('leader')} icon="star" />}
+          {isPending && (
+            <Badge label={t('list.pending')} icon="time" tone="amber" />
+          )}
+        </Row>
+      </Column>
     </PressableCard>
   );
 }
