@@ -36,8 +36,9 @@ export function exposeTestApi(
       const database = await prepareDatabase(
         await databaseFiles.openUserDatabase(),
       );
+      const {clockOffsetMs} = devControls.getState();
       const options = {
-        now: clock.getNow(),
+        now: clock.getNow() + clockOffsetMs,
         timeZone: clock.getTimeZone(),
         scale,
       };
