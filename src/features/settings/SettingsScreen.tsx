@@ -31,7 +31,7 @@ export function SettingsScreen() {
             icon="shield-checkmark"
             tone="emerald"
             title={t('data.backup')}
-            subtitle={lastExportText}
+            subtitle={t('data.backupHint', {lastExport: lastExportText})}
             onPress={() => router.push('/settings/data')}
           />
           <DownloadsRow />

@@ -64,13 +64,13 @@ export const backup = {
   },
   skipped: {
     title: 'What will be left out',
-    overlap: '{{plan}} from {{date}} overlaps another fast.',
-    secondOpenFast:
-      '{{plan}} from {{date}} hasn’t ended, and you already have a fast open.',
-    moreFasts_one: '{{count, number}} more fast clashes with another.',
-    moreFasts_other: '{{count, number}} more fasts clash with others.',
-    checkIns_one: '{{count, number}} check-in is left out with its fast.',
-    checkIns_other: '{{count, number}} check-ins are left out with their fast.',
+    fast: '{{plan}}, {{date}}',
+    overlap: 'Overlaps another fast',
+    secondOpenFast: 'Hasn’t ended, and you already have a fast open',
+    moreFasts_one: '{{count, number}} more fast is left out.',
+    moreFasts_other: '{{count, number}} more fasts are left out.',
+    checkIns_one: '{{count, number}} check-in is left out too.',
+    checkIns_other: '{{count, number}} check-ins are left out too.',
     advice:
       'Journal entries are still imported. To keep the file’s fast instead, first correct or delete the other one in History.',
   },
@@ -97,7 +97,7 @@ export const backup = {
     title: 'Erase data on this phone',
     erased: 'What is erased',
     erasedHint:
-      'Your fasts, check-ins, journal, reading history, highlights, bookmarks, settings and downloads. Reminders stop.',
+      'Your fasts, check-ins, journal, reading history, highlights, bookmarks, settings and downloads. Reminders stop. The journal lock stays as it is.',
     kept: 'What stays',
     keptHint:
       'Your account and your groups. A fast you are sharing leaves the feed and your group.',

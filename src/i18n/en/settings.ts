@@ -36,6 +36,7 @@ export const settings = {
   data: {
     section: 'Privacy and storage',
     backup: 'Your data',
+    backupHint: 'Export, import or erase\n{{lastExport}}',
     downloads: 'Downloads',
     noDownloads: 'Nothing downloaded yet',
     usage_one: '{{count}} download uses {{size}}',

@@ -8,7 +8,7 @@ import {
   createCompletedFast,
   createFast,
 } from '@test/fixtures/fasts';
-import {createJournalEntry} from '@test/fixtures/journal';
+import {createJournalDraft, createJournalEntry} from '@test/fixtures/journal';
 
 import {parseBackup} from './backupFile';
 import {mergeTables} from './mergeTables';
@@ -272,6 +272,18 @@ test('recomputes the totals of a fast from its timestamps', async () => {
   await importTables({fasts: [{...createEndedRow('a', 20), fastingMs: 1}]});
 
   expect(await listFasts()).toMatchObject([{fastingMs: 7 * DAY_MS}]);
+});
+
+test('skips a draft whose entry was saved since', async () => {
+  await storeTables({
+    journalEntries: [createJournalEntry({id: 'a', updatedAt: 2})],
+  });
+
+  await importTables({
+    journalDrafts: [createJournalDraft({id: 'a', updatedAt: 1})],
+  });
+
+  expect((await readTables(database)).journalDrafts).toEqual([]);
 });
 
 test('makes imported entries searchable', async () => {

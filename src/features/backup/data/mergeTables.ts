@@ -30,6 +30,13 @@ export async function planMerge(
   const fastIds = new Set([...stored.fasts, ...changedFasts].map(({id}) => id));
   const checkIns = imported.checkIns.filter(({fastId}) => fastIds.has(fastId));
   const storedOpenFast = stored.fasts.find(({status}) => status === 'active');
+  const entryTimes = new Map(
+    stored.journalEntries.map(({id, updatedAt}) => [id, updatedAt]),
+  );
+  // The editor opens a draft in place of its entry, so an outdated one would hide newer text.
+  const drafts = imported.journalDrafts.filter(
+    ({id, updatedAt}) => updatedAt >= (entryTimes.get(id) ?? 0),
+  );
 
   function unlinkMissingFast<Row extends {fastId: string | null}>(
     row: Row,
@@ -51,7 +58,9 @@ export async function planMerge(
       fasts: changedFasts,
       checkIns: listChanges('checkIns', checkIns),
       journalEntries: listChanges('journalEntries').map(unlinkMissingFast),
-      journalDrafts: listChanges('journalDrafts').map(unlinkMissingFast),
+      journalDrafts: listChanges('journalDrafts', drafts).map(
+        unlinkMissingFast,
+      ),
       chapterReads: listChanges('chapterReads'),
       highlights: listChanges('highlights'),
       bookmarks: listChanges('bookmarks'),

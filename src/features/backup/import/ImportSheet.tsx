@@ -29,15 +29,16 @@ export function ImportSheet({
   const formatTimestamp = useFormatTimestamp();
   const showToast = useToast();
   const [shouldUsePreferences, setShouldUsePreferences] = useState(true);
-  const {
-    mutate: importData,
-    isPending,
-    isError,
-  } = useImport(backup, ({changes}) => {
-    const count = countRows(changes);
-    playSuccessHaptic();
-    showToast({message: count > 0 ? t('done', {count}) : t('preferencesDone')});
-    onClose();
+  const {mutate: importData, isPending} = useImport(backup, {
+    onSuccess: ({changes}) => {
+      const count = countRows(changes);
+      playSuccessHaptic();
+      showToast({
+        message: count > 0 ? t('done', {count}) : t('preferencesDone'),
+      });
+      onClose();
+    },
+    onError: () => showToast({message: t('failed'), isError: true}),
   });
   const hasPreferenceChanges = Object.keys(preferenceChanges).length > 0;
   const hasChanges =
@@ -70,9 +71,6 @@ export function ImportSheet({
       <ThemedText variant="bodySmall" color="textSecondary">
         {t(hasChanges ? 'mergeRule' : 'nothingNew')}
       </ThemedText>
-      {isError && (
-        <Banner icon="alert-circle" tone="rose" message={t('failed')} />
-      )}
       {hasChanges ? (
         <Button
           label={t('submit')}

@@ -1,8 +1,12 @@
 import {useTranslation} from 'react-i18next';
 
-import {Banner} from '@/components/Banner';
+import {Card} from '@/components/Card';
+import {Badge} from '@/components/Chip';
+import {Column} from '@/components/Layout';
+import {ThemedText} from '@/components/ThemedText';
 import {getPlan} from '@/content/plans/catalog';
 import {useFormatTimestamp} from '@/services/ClockProvider';
+import {SPACING} from '@/styles/tokens';
 
 import type {MergePlan} from '../data/mergeTables';
 
@@ -19,22 +23,30 @@ export function SkippedRecords({
   if (skippedFasts.length === 0 && skippedCheckInCount === 0) return null;
 
   const unlistedCount = skippedFasts.length - MAX_LISTED_COUNT;
-  const lines = [
-    ...skippedFasts.slice(0, MAX_LISTED_COUNT).map(({fast, reason}) =>
-      t(reason, {
-        plan: getPlan(fast.planId).title,
-        date: formatTimestamp(fast.startAt, 'monthDayYear'),
-      }),
-    ),
+  const notes = [
     unlistedCount > 0 && t('moreFasts', {count: unlistedCount}),
     skippedCheckInCount > 0 && t('checkIns', {count: skippedCheckInCount}),
     skippedFasts.length > 0 && t('advice'),
   ];
   return (
-    <Banner
-      icon="git-compare"
-      title={t('title')}
-      message={lines.filter(Boolean).join('\n')}
-    />
+    <Card style={{gap: SPACING.md}}>
+      <Badge icon="warning" tone="amber" label={t('title')} />
+      {skippedFasts.slice(0, MAX_LISTED_COUNT).map(({fast, reason}) => (
+        <Column key={fast.id}>
+          <ThemedText variant="label">
+            {t('fast', {
+              plan: getPlan(fast.planId).title,
+              date: formatTimestamp(fast.startAt, 'monthDayYear'),
+            })}
+          </ThemedText>
+          <ThemedText variant="caption" color="textTertiary">
+            {t(reason)}
+          </ThemedText>
+        </Column>
+      ))}
+      <ThemedText variant="bodySmall" color="textSecondary">
+        {notes.filter(Boolean).join(' ')}
+      </ThemedText>
+    </Card>
   );
 }

@@ -55,10 +55,10 @@ export function useImportPreview() {
   });
 }
 
-/** The mutation takes the preferences to save. The caller shows its error. */
+/** The mutation takes the preferences to save. `callbacks` also run after the caller unmounts. */
 export function useImport(
   backup: Backup,
-  onImported: (plan: MergePlan) => void,
+  callbacks: {onSuccess(plan: MergePlan): void; onError(): void},
 ) {
   const {clock} = useServices();
   const writeWithSettings = useWriteWithSettings();
@@ -68,7 +68,7 @@ export function useImport(
       writeWithSettings(preferenceChanges, transaction =>
         mergeTables(transaction, backup.tables, clock.getNow()),
       ),
-    onSuccess: onImported,
+    ...callbacks,
     gcTime: 0,
     meta: {isErrorHandled: () => true},
   });

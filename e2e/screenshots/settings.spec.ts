@@ -1,0 +1,96 @@
+import {signIn} from '../support/account';
+import {
+  openApp,
+  pressControl,
+  setControls,
+  test,
+  visitPath,
+} from '../support/app';
+import {captureScreen} from '../support/capture';
+import {
+  exportData,
+  loadSampleData,
+  pickFile,
+  wipeData,
+} from '../support/settings';
+
+async function openDataScreen(page) {
+  await openApp(page);
+  await loadSampleData(page, 1);
+  await visitPath(page, '/settings/data');
+}
+
+test('settings of a guest', async ({page}) => {
+  await openApp(page, '/settings', {
+    controls: {notificationPermission: 'denied'},
+  });
+  await pressControl(page, 'Bible reading', 'switch');
+  await captureScreen(page, 'settings-guest', {fullHeight: 2000});
+  await page.getByRole('radio', {name: 'Auto'}).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'settings-appearance');
+});
+
+test('settings of a member', async ({page}) => {
+  await openApp(page, '/settings', {
+    controls: {notificationPermission: 'granted'},
+  });
+  await signIn(page);
+  await page.getByText('Sign out').waitFor();
+  await captureScreen(page, 'settings-member', {fullHeight: 2200});
+  await pressControl(page, /^Your data/);
+  await pressControl(page, 'Erase data on this phone');
+  await captureScreen(page, 'settings-wipe-member');
+});
+
+test('privacy policy and credits', async ({page}) => {
+  await openApp(page, '/settings/privacy');
+  await captureScreen(page, 'settings-privacy', {fullHeight: 2300});
+  await visitPath(page, '/settings/credits');
+  await captureScreen(page, 'settings-credits', {fullHeight: 1900});
+});
+
+test('export', async ({page}) => {
+  await openDataScreen(page);
+  await captureScreen(page, 'settings-data');
+  await pressControl(page, 'Export my data');
+  await captureScreen(page, 'settings-export');
+  await setControls(page, {databaseMode: 'readsFail'});
+  await pressControl(page, /^Leave private text out/, 'radio');
+  await pressControl(page, 'Export');
+  await page.getByText(/could not be made/).waitFor();
+  await captureScreen(page, 'settings-export-failed');
+});
+
+test('import', async ({page}) => {
+  await openDataScreen(page);
+  const json = await exportData(page);
+  await pickFile(page, json);
+  await page.getByText(/nothing in this file to add/).waitFor();
+  await captureScreen(page, 'settings-import-nothing-new');
+  await pressControl(page, 'Done');
+
+  await wipeData(page);
+  await pickFile(page, json.replace('"20:00"', '"19:00"'));
+  await page.getByText('Use its settings too').waitFor();
+  await captureScreen(page, 'settings-import');
+});
+
+test('import problems', async ({page}) => {
+  await openDataScreen(page);
+  const json = await exportData(page);
+  await pickFile(page, json.slice(0, 500));
+  await page.getByText('Nothing was imported').waitFor();
+  await captureScreen(page, 'settings-import-damaged');
+
+  await pickFile(page, json.replaceAll('sample-', 'other-'));
+  await page.getByText('What will be left out').waitFor();
+  await captureScreen(page, 'settings-import-conflicts');
+});
+
+test('wipe', async ({page}) => {
+  await openApp(page, '/settings/data');
+  await pressControl(page, 'Erase data on this phone');
+  await captureScreen(page, 'settings-wipe');
+  await pressControl(page, 'Erase everything');
+  await captureScreen(page, 'settings-wipe-confirm');
+});
