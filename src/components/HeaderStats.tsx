@@ -23,6 +23,8 @@ export function HeaderStats({
             color="onHeader"
             isCentered
             isTabular
+            numberOfLines={1}
+            adjustsFontSizeToFit
             maxFontSizeMultiplier={1.15}>
             {value}
           </ThemedText>
