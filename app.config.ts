@@ -44,7 +44,7 @@ export function createAppConfig(rootDirectory: string): ExpoConfig {
       },
     },
     updates: {enabled: false},
-    experiments: {reactCompiler: true, typedRoutes: false},
+    experiments: {typedRoutes: false},
     plugins: [
       ['expo-router', {sitemap: false}],
       'expo-asset',
