@@ -61,7 +61,7 @@ export const settings = {
     phone: {
       title: 'What stays on your phone',
       paragraphs: [
-        'Your journal, check-ins, intentions, reflections, past fasts, reading history, highlights and bookmarks are stored on this phone. Horeb never sends them to us, and keeps them out of your phone’s own backups.',
+        'Your journal, check-ins, intentions, reflections, fasting history, reading history, highlights and bookmarks are stored on this phone. Horeb never sends them to us, and keeps them out of your phone’s own backups.',
         'They leave only when you export or share them yourself. An exported file is not encrypted. The journal lock hides your writing behind your phone’s passcode or biometrics, but adds no encryption of its own.',
       ],
     },
@@ -75,7 +75,7 @@ export const settings = {
       title: 'With an account',
       paragraphs: [
         'Google’s Firebase runs our accounts and server, which may be outside your country. It holds your email, a protected form of your password, your display name, your country if you give one, and your sharing choice. It also sees your IP address. You must be 16 or older.',
-        'We store your groups, the posts you pray for or report, and counters that limit abuse. While you share a fast or link it to a group, we also store its plan, its start, pause and rest times, and the message you chose to post. We use these only to run the feed and groups and keep them safe.',
+        'We store your groups, the posts you pray for or report, and counters that limit abuse. While you share a fast or link it to a group, we also store its plan, its start, pause and rest times, and the message you chose to post. Afterward we keep an ID and the posting times of your most recent ones. We use these only to run the feed and groups and keep them safe.',
       ],
     },
     others: {
