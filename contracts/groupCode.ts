@@ -5,7 +5,7 @@ export const GROUP_CODE_ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
 export const GROUP_CODE_LENGTH = 6;
 
 /** Ignores case, character width, spaces, dashes and invisible characters. */
-export function normalizeGroupCode(input: string): string {
+function normalizeGroupCode(input: string): string {
   return input
     .normalize('NFKC')
     .replace(/[\s\p{Pd}\p{Cf}]/gu, '')

@@ -46,4 +46,3 @@ export const mediaCatalogSchema = z.object({
 });
 
 export type MediaItem = z.infer<typeof mediaItemSchema>;
-export type MediaCatalog = z.infer<typeof mediaCatalogSchema>;

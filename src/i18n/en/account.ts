@@ -10,7 +10,8 @@ export const account = {
       'A free account opens the community. Everything else in Horeb works without one.',
     feed: {
       title: 'Pray for one another',
-      message: 'See who is fasting right now, in your country and around the world.',
+      message:
+        'See who is fasting right now, in your country and around the world.',
     },
     groups: {
       title: 'Fast with your church',
