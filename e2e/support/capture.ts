@@ -2,7 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import {expect, type Page} from '@playwright/test';
 
 const PHONE_VIEWPORT = {width: 390, height: 844};
-const SMALL_VIEWPORT = {width: 320, height: 640};
+export const SMALL_VIEWPORT = {width: 320, height: 640};
 /** Covers a layout pass and the sheet's resize after a change of scheme or viewport. */
 const SETTLE_MS = 350;
 
@@ -10,7 +10,7 @@ const SETTLE_MS = 350;
  * A browser has no system font scale, so this applies 2.0 to each text, up to the
  * `maxFontSizeMultiplier` of its React element. Returns a handle whose function undoes it.
  */
-function enlargeText(page: Page) {
+export function enlargeText(page: Page) {
   return page.evaluateHandle(() => {
     function getMultiplier(element) {
       const fiberKey = Object.keys(element).find(key =>
