@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {httpsCallable} from 'firebase/functions';
+import {FunctionsError, httpsCallable} from 'firebase/functions';
 
 import {
   createGroupWithMember,
@@ -81,18 +81,18 @@ test('a member of a full group joins again and is still listed once', async () =
 test('shows "Joining…" and retries after contention', async () => {
   const group = await createOpenGroup();
   await renderSignedIn({url: `/join/${group.code}`});
-  let rejectFirstAttempt;
-  const firstAttempt = new Promise((_resolve, reject) => {
-    rejectFirstAttempt = reject;
+  let finishFirstAttempt;
+  const firstAttempt = new Promise(resolve => {
+    finishFirstAttempt = resolve;
   });
-  jest.mocked(httpsCallable).mockReturnValueOnce(() => firstAttempt);
+  jest.mocked(httpsCallable).mockReturnValueOnce(async () => {
+    await firstAttempt;
+    throw new FunctionsError('aborted', 'contention', {reason: 'contention'});
+  });
   await pressControl('Join group');
   await screen.findByRole('button', {name: 'Joining…'});
 
-  const {FunctionsError} = jest.requireActual('firebase/functions');
-  rejectFirstAttempt(
-    new FunctionsError('aborted', 'contention', {reason: 'contention'}),
-  );
+  finishFirstAttempt();
 
   expect(await findGroupScreen()).toBeOnTheScreen();
 });

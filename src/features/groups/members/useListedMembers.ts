@@ -1,3 +1,5 @@
+import {useMemo} from 'react';
+
 import {useClockValue} from '@/services/ClockProvider';
 import {getFastingDay} from '@contracts/fastingIntervals';
 import type {Group} from '@contracts/groups';
@@ -12,12 +14,20 @@ export function useListedMembers({id, leaderId}: Group, userId: string) {
   const fastingDays = useClockValue(({now}) =>
     documents?.map(member => getFastingDay(member.fastingIntervals, now)),
   );
-  const members = documents?.map((member, index) => ({
-    ...member,
-    fastingDay: fastingDays?.[index] ?? null,
-  }));
+  const members = useMemo(
+    () =>
+      documents &&
+      sortMembers(
+        documents.map((member, index) => ({
+          ...member,
+          fastingDay: fastingDays?.[index] ?? null,
+        })),
+        {userId, leaderId},
+      ),
+    [documents, fastingDays, leaderId, userId],
+  );
   return {
-    members: members && sortMembers(members, {userId, leaderId}),
+    members,
     fastingCount: fastingDays?.filter(day => day !== null).length,
     isOffline: status === 'offline',
     refresh,
