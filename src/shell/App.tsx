@@ -7,6 +7,7 @@ import {ServicesContext} from '@/services/ServicesContext';
 import type {Services} from '@/services/types';
 
 import {AccessoryContext} from './RootLayout';
+import {StorageProvider} from './StorageProvider';
 
 interface AppProps extends ComponentProps<typeof ExpoRoot> {
   services: Services;
@@ -18,7 +19,9 @@ export function App({services, accessory, ...routerProps}: AppProps) {
     <ServicesContext value={services}>
       <I18nextProvider i18n={i18n}>
         <AccessoryContext value={accessory}>
-          <ExpoRoot {...routerProps} />
+          <StorageProvider>
+            <ExpoRoot {...routerProps} />
+          </StorageProvider>
         </AccessoryContext>
       </I18nextProvider>
     </ServicesContext>

@@ -3,6 +3,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import {useEffect, useState, type PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {createRequiredContext} from '@/lib/createRequiredContext';
 import {DatabaseVersionError, prepareDatabase} from '@/lib/database/database';
 import {loadSettingsStore} from '@/lib/settings/settingsStore';
 import {useServices} from '@/services/ServicesContext';
@@ -13,6 +14,12 @@ import {FailureScreen} from './FailureScreen';
 import {FONT_SOURCES} from './fonts';
 
 type OpenResult = {storage: Storage} | {error: unknown};
+
+interface LaunchState {
+  /** Null while loading. */
+  result: OpenResult | null;
+  retry(): void;
+}
 
 async function openStorage(databaseFiles: DatabaseFiles): Promise<OpenResult> {
   try {
@@ -26,9 +33,14 @@ async function openStorage(databaseFiles: DatabaseFiles): Promise<OpenResult> {
   }
 }
 
-/** Keeps the splash screen up until the database, the settings and the fonts have loaded. */
+const [LaunchStateContext, useLaunchState] =
+  createRequiredContext<LaunchState>('LaunchStateContext');
+
+/**
+ * Keeps the splash screen up until the database, the settings and the fonts have loaded. It sits
+ * above the error boundary: a second open after a crash would not share the first one's mutex.
+ */
 export function StorageProvider({children}: PropsWithChildren) {
-  const {t} = useTranslation();
   const {databaseFiles} = useServices();
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
   const [result, setResult] = useState<OpenResult | null>(null);
@@ -46,7 +58,19 @@ export function StorageProvider({children}: PropsWithChildren) {
     }
   }, [isReady]);
 
-  if (!isReady) {
+  return (
+    <LaunchStateContext
+      value={{result: isReady ? result : null, retry: () => setResult(null)}}>
+      {children}
+    </LaunchStateContext>
+  );
+}
+
+/** Renders `children` once the storage is open, or the reason that it failed to open. */
+export function StorageGate({children}: PropsWithChildren) {
+  const {t} = useTranslation();
+  const {result, retry} = useLaunchState();
+  if (result === null) {
     return null;
   }
   if ('error' in result) {
@@ -59,7 +83,7 @@ export function StorageProvider({children}: PropsWithChildren) {
             ? 'storageFailed.newerVersionMessage'
             : 'storageFailed.message',
         )}
-        onRetry={() => setResult(null)}
+        onRetry={retry}
       />
     );
   }
