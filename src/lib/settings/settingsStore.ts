@@ -7,27 +7,36 @@ export type SettingsStore = StoreApi<StoredSettings>;
 
 const SETTING_KEY_PATTERN = /^(preference|device):/;
 
+/** A missing or corrupt value reads as undefined, so that its setting takes the default. */
+function parseStoredValue(json: string | null): unknown {
+  try {
+    return json === null ? undefined : JSON.parse(json);
+  } catch {
+    return undefined;
+  }
+}
+
+async function readSettings(keys: string[]): Promise<StoredSettings> {
+  const entries = await AsyncStorage.multiGet(keys);
+  return Object.fromEntries(
+    entries.map(([key, json]) => [key, parseStoredValue(json)]),
+  );
+}
+
 /** Reads every setting into memory, so that screens read them synchronously. */
 export async function loadSettingsStore(): Promise<SettingsStore> {
   const keys = await AsyncStorage.getAllKeys();
-  const entries = await AsyncStorage.multiGet(
+  const settings = await readSettings(
     keys.filter(key => SETTING_KEY_PATTERN.test(key)),
-  );
-  const settings: StoredSettings = Object.fromEntries(
-    entries.map(([key, json]): [string, unknown] => [
-      key,
-      JSON.parse(json ?? 'null'),
-    ]),
   );
   return createStore(() => settings);
 }
 
-/** Applies `changes` at once, and reverts them if they cannot be stored. */
+/** Applies `changes` at once, and returns to the stored values if they cannot be stored. */
 export async function saveSettings(
   store: SettingsStore,
   changes: StoredSettings,
 ): Promise<void> {
-  const previousSettings = store.getState();
   store.setState(changes);
   try {
     await Promise.all(
@@ -36,11 +45,8 @@ export async function saveSettings(
       ),
     );
   } catch (error) {
-    store.setState(
-      Object.fromEntries(
-        Object.keys(changes).map(key => [key, previousSettings[key]]),
-      ),
-    );
+    // The previous value in memory may come from an overlapping save that also failed.
+    store.setState(await readSettings(Object.keys(changes)));
     throw error;
   }
 }
