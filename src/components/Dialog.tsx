@@ -1,4 +1,4 @@
-import {useState, type PropsWithChildren} from 'react';
+import {useCallback, useState, type PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 
@@ -36,17 +36,19 @@ export {useConfirm};
 export function ConfirmProvider({children}: PropsWithChildren) {
   const [dialog, setDialog] = useState<DialogProps | null>(null);
 
-  function requestConfirmation(confirmation: Confirmation) {
-    return new Promise<boolean>(resolve => {
-      setDialog({
-        ...confirmation,
-        onAnswer: isConfirmed => {
-          setDialog(null);
-          resolve(isConfirmed);
-        },
-      });
-    });
-  }
+  const requestConfirmation = useCallback(
+    (confirmation: Confirmation) =>
+      new Promise<boolean>(resolve => {
+        setDialog({
+          ...confirmation,
+          onAnswer: isConfirmed => {
+            setDialog(null);
+            resolve(isConfirmed);
+          },
+        });
+      }),
+    [],
+  );
 
   return (
     <ConfirmContext value={requestConfirmation}>

@@ -9,6 +9,7 @@ import {
   type SetStateAction,
 } from 'react';
 import {
+  AccessibilityInfo,
   BackHandler,
   Keyboard,
   Platform,
@@ -94,10 +95,16 @@ export function Overlay({role, label, onRequestClose, children}: OverlayProps) {
     setOverlayIds(ids => [...ids, overlayId]);
     return () => setOverlayIds(ids => ids.filter(id => id !== overlayId));
   }, [overlayId, setOverlayIds]);
+  // A screen reader announces a native modal by itself, but not a plain view.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(label);
+  }, [label]);
 
   return (
     <Portal hostName={HOST_NAME}>
       <Animated.View
+        // PortalHost adds no keys, so one overlay would take over the state of another.
+        key={overlayId}
         role={role}
         aria-hidden={overlayIds.slice(0, -1).includes(overlayId)}
         aria-label={label}

@@ -17,6 +17,8 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {CONTENT_COLUMN, SCREEN_PADDING, SPACING} from '@/styles/tokens';
 import {createThemedStyles} from '@/styles/useTheme';
 
+import {useFocusedFieldScroll} from './useFocusedFieldScroll';
+
 /** Returns the bottom safe area that a screen must clear: none above the tab bar, which clears it. */
 export function useBottomInset(): number {
   const insets = useSafeAreaInsets();
@@ -39,7 +41,11 @@ export function ScreenFrame({
   const bottomInset = useBottomInset();
   return (
     // Android draws edge to edge and does not resize the window, so both platforms need padding.
-    <KeyboardAvoidingView behavior="padding" style={styles.frame}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the safe area that the footer otherwise clears.
+      keyboardVerticalOffset={footer ? -bottomInset : 0}
+      style={styles.frame}>
       {header}
       {children}
       {!!footer && (
@@ -72,10 +78,12 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const contentPadding = useContentPadding(footer);
+  const fieldScrollProps = useFocusedFieldScroll();
   const [isScrolled, setIsScrolled] = useState(false);
   return (
     <ScreenFrame header={!isHeaderScrolling && header} footer={footer}>
       <ScrollView
+        {...fieldScrollProps}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.scrollContent}
         scrollEventThrottle={32}

@@ -14,6 +14,11 @@ import {Column, Row} from './Layout';
 import {Overlay} from './Overlay';
 import {ThemedText} from './ThemedText';
 import {IsInSheetContext} from './useFieldInput';
+import {useFocusedFieldScroll} from './useFocusedFieldScroll';
+
+// Without a direction, the sheet's drag cancels a slider or a horizontal list on Android.
+const DRAG_START_OFFSETS_Y: [number, number] = [-8, 8];
+const DRAG_CANCEL_OFFSETS_X: [number, number] = [-12, 12];
 
 interface SheetProps extends PropsWithChildren {
   title: string;
@@ -37,6 +42,7 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const confirmDiscard = useConfirmDiscard();
+  const fieldScrollProps = useFocusedFieldScroll();
 
   async function requestClose() {
     if (!hasUnsavedText || (await confirmDiscard())) {
@@ -56,13 +62,17 @@ export function Sheet({
         accessibilityLabel={null}
         topInset={insets.top + SPACING.md}
         enablePanDownToClose={!hasUnsavedText}
+        activeOffsetY={DRAG_START_OFFSETS_Y}
+        failOffsetX={DRAG_CANCEL_OFFSETS_X}
         enableOverDrag={false}
         overDragResistanceFactor={0}
         keyboardBlurBehavior="restore"
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
         onClose={onClose}>
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <BottomSheetScrollView
+          {...fieldScrollProps}
+          keyboardShouldPersistTaps="handled">
           <Column
             gap="lg"
             style={[

@@ -1,4 +1,4 @@
-import {useEffect, useState, type PropsWithChildren} from 'react';
+import {useCallback, useEffect, useState, type PropsWithChildren} from 'react';
 import {createStore, useStore, type StoreApi} from 'zustand';
 import {useShallow} from 'zustand/react/shallow';
 
@@ -69,13 +69,16 @@ export function useCurrentMinute(): number {
 /** Returns `formatTimestamp` for the device's time zone. */
 export function useFormatTimestamp() {
   const timeZone = useTimeZone();
-  return (timestamp: number, style: TimestampStyle) =>
-    formatTimestamp(timestamp, style, timeZone);
+  return useCallback(
+    (timestamp: number, style: TimestampStyle) =>
+      formatTimestamp(timestamp, style, timeZone),
+    [timeZone],
+  );
 }
 
 /** Returns a function that reads the clock without waiting for the next tick. */
 export function useRefreshClock(): () => void {
   const {clock} = useServices();
   const store = useClockStore();
-  return () => store.setState(readClock(clock));
+  return useCallback(() => store.setState(readClock(clock)), [clock, store]);
 }

@@ -1,4 +1,5 @@
 import {BottomSheetTextInput} from '@gorhom/bottom-sheet';
+import {Appearance} from 'react-native';
 
 import {clock} from './phone/clock';
 import {createDatabaseFiles} from './phone/databaseFiles';
@@ -22,6 +23,7 @@ export function createProductionServices(): Services {
     sharing: createSharing(),
     deviceLock,
     connectFirebase: createFirebaseConnector(),
+    setNativeColorScheme: Appearance.setColorScheme,
     DateTimeInput,
     SheetTextInput: BottomSheetTextInput,
   };

@@ -3,7 +3,7 @@ import type {Auth} from 'firebase/auth';
 import type {Firestore} from 'firebase/firestore';
 import type {Functions} from 'firebase/functions';
 import type {ComponentType, ReactElement, RefObject} from 'react';
-import type {TextInputProps, View} from 'react-native';
+import type {ColorSchemeName, TextInputProps, View} from 'react-native';
 
 import type {SqlConnection} from '@/lib/database/types';
 import type {MediaItem} from '@contracts/mediaCatalog';
@@ -123,6 +123,8 @@ export interface Services {
   deviceLock: DeviceLock;
   /** Initializes Firebase on the first call and returns the same client after. Guests never call it. */
   connectFirebase(): FirebaseClient;
+  /** Themes what the system draws for the app: pickers, prompts, menus and the share sheet. */
+  setNativeColorScheme(scheme: ColorSchemeName): void;
   DateTimeInput: ComponentType<DateTimeInputProps>;
   SheetTextInput: ComponentType<TextInputProps>;
 }

@@ -1,8 +1,6 @@
 import {QueryClientProvider} from '@tanstack/react-query';
-import {StatusBar} from 'expo-status-bar';
 import {useEffect, useState, type PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useColorScheme} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 
 import {ConfirmProvider} from '@/components/Dialog';
@@ -10,12 +8,10 @@ import {OverlayHost, OverlayProvider} from '@/components/Overlay';
 import {ToastProvider, useToast} from '@/components/Toast';
 import {createQueryClient} from '@/lib/queryClient';
 import {ClockProvider} from '@/services/ClockProvider';
-import {useSetting} from '@/services/storage';
-import {THEMES} from '@/styles/themes';
-import {THEME_SETTING, ThemeContext} from '@/styles/useTheme';
 
 import {FeatureProviders} from './FeatureProviders';
-import {StorageProvider} from './StorageProvider';
+import {StorageGate} from './StorageProvider';
+import {ThemeProvider} from './ThemeProvider';
 
 function QueryProvider({children}: PropsWithChildren) {
   const {t} = useTranslation();
@@ -31,23 +27,10 @@ function QueryProvider({children}: PropsWithChildren) {
   );
 }
 
-function ThemeProvider({children}: PropsWithChildren) {
-  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const [preference] = useSetting(THEME_SETTING);
-  return (
-    <ThemeContext
-      value={THEMES[preference === 'system' ? systemScheme : preference]}>
-      {/* Headers are dark in both schemes. */}
-      <StatusBar style="light" />
-      {children}
-    </ThemeContext>
-  );
-}
-
 export function AppProviders({children}: PropsWithChildren) {
   return (
     <GestureHandlerRootView>
-      <StorageProvider>
+      <StorageGate>
         <ClockProvider>
           <ToastProvider>
             <QueryProvider>
@@ -63,7 +46,7 @@ export function AppProviders({children}: PropsWithChildren) {
             </QueryProvider>
           </ToastProvider>
         </ClockProvider>
-      </StorageProvider>
+      </StorageGate>
     </GestureHandlerRootView>
   );
 }

@@ -25,6 +25,7 @@ export function createTestServices({
     sharing: new FakeSharing(),
     deviceLock: new FakeDeviceLock(),
     connectFirebase: firebase.connect,
+    setNativeColorScheme: jest.fn(),
     DateTimeInput: FakeDateTimeInput,
     SheetTextInput: TextInput,
     firebase,

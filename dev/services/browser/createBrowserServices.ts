@@ -40,6 +40,7 @@ export function createBrowserServices(): Services {
     connectFirebase: createFirebaseConnector(() =>
       initializeEmulatorFirebase(browserLocalPersistence),
     ),
+    setNativeColorScheme: () => undefined,
     DateTimeInput,
     SheetTextInput: TextInput,
   };
