@@ -6,13 +6,7 @@ import './nativeModuleMocks';
 
 Object.assign(globalThis, globalThis.nodeFetchApi);
 
-// The app runs on real timers, SQLite and emulators, so it also renders between the steps of a
-// test. With this flag, React accepts that. Testing Library still sets it inside each `act`.
-beforeAll(() => {
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-});
-
-// React Query notifies components from a timer. `act` renders the result before the next step.
+// React Query notifies components from a timer, which can fire between two steps of a test.
 notifyManager.setNotifyFunction(notify => act(notify));
 
 // An unused query or mutation holds a 5-minute garbage collection timer, which must not keep Jest running.
