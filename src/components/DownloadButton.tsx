@@ -14,6 +14,7 @@ import {useConfirm} from './Dialog';
 import {formatFileSize} from './DownloadStatus';
 import {Icon} from './Icon';
 import {ProgressRing} from './ProgressRing';
+import {useToast} from './Toast';
 import {Touchable} from './Touchable';
 
 const BUTTON_SIZE = 40;
@@ -29,9 +30,12 @@ export function DownloadButton({item, onRemoved}: DownloadButtonProps) {
   const manager = useDownloadManager();
   const state = useDownloadState(item);
   const requestConfirmation = useConfirm();
+  const showToast = useToast();
   const removal = useMutation({
     mutationFn: () => manager.removeDownload(item),
+    meta: {isErrorHandled: () => true},
     onSuccess: onRemoved,
+    onError: () => showToast({message: t('removal.failed'), isError: true}),
   });
   const {title} = item;
 

@@ -1,8 +1,7 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 
-import {Button} from '@/components/Button';
 import {findReadingPlan} from '@/content/readingPlans';
-import {useRecordChapterRead} from '@/features/bible/habit/useChapterReads';
+import {scrollToChapterEnd} from '@test/reader';
 import {pressControl, renderApp} from '@test/renderApp';
 
 import {setDayDone} from './progressRepository';
@@ -16,22 +15,11 @@ function seedDays(planId, doneDayCount) {
   };
 }
 
-function openPlan(planId, doneDayCount, accessory?) {
+function openPlan(planId, doneDayCount) {
   return renderApp({
     url: `/reading-plans/${planId}`,
     seed: seedDays(planId, doneDayCount),
-    accessory,
   });
-}
-
-function RecordReadButton() {
-  const {mutate} = useRecordChapterRead();
-  return (
-    <Button
-      label="Record John 2"
-      onPress={() => mutate({book: 'John', chapter: 2, translation: 'web'})}
-    />
-  );
 }
 
 it('advances when a day is checked', async () => {
@@ -43,10 +31,13 @@ it('advances when a day is checked', async () => {
 });
 
 it('advances when the chapter of the day is read', async () => {
-  await openPlan('john', 1, <RecordReadButton />);
-  await screen.findByText('Day 2 of 21');
+  const {clock} = await openPlan('john', 1);
+  await pressControl('Read day 2, John 2');
 
-  await pressControl('Record John 2');
+  await scrollToChapterEnd();
+  await act(async () => clock.advance(30_000));
+  await screen.findByText('John 2 marked as read');
+  await pressControl('Back');
 
   expect(await screen.findByText('Day 3 of 21')).toBeVisible();
 });
@@ -119,4 +110,32 @@ it('continues the plan in progress from Home', async () => {
   await pressControl('John in 21 Days, Day 5 · John 5');
 
   expect(await screen.findByText('Day 5 of 21')).toBeVisible();
+});
+
+it.each([
+  ['Start again', 'Restart'],
+  ['Stop this plan', 'Stop'],
+])('keeps the days when "%s" cannot be saved', async (action, confirmation) => {
+  const {databaseFiles} = await openPlan('john', 4);
+  await pressControl('Plan options');
+  await pressControl(action);
+  databaseFiles.failNextWrite();
+
+  await pressControl(confirmation);
+
+  expect(await screen.findByText(/could not be saved/)).toBeVisible();
+  expect(screen.getByText('4 of 21 days done')).toBeVisible();
+});
+
+it.each([
+  ['Start this plan', 'button'],
+  ['Day 1', 'checkbox'],
+])('stays unstarted when "%s" cannot be saved', async (name, role) => {
+  const {databaseFiles} = await openPlan('john', 0);
+  databaseFiles.failNextWrite();
+
+  await pressControl(name, role);
+
+  expect(await screen.findByText(/could not be saved/)).toBeVisible();
+  expect(screen.getByRole('button', {name: 'Start this plan'})).toBeVisible();
 });

@@ -34,6 +34,18 @@ describe('list', () => {
     expect(fakeAudio).toEqual({players: [], mode: null});
   });
 
+  test('offers a retry when the catalog cannot be read', async () => {
+    const services = createTestServices();
+    const list = jest
+      .spyOn(services.mediaStore, 'list')
+      .mockRejectedValue(new Error('I/O error'));
+    await renderApp({url: '/worship', services});
+    await screen.findByText('This could not be loaded');
+    list.mockRestore();
+    await pressControl('Try again');
+    expect(await screen.findByText('Amazing Grace')).toBeOnTheScreen();
+  });
+
   test('filters by kind', async () => {
     await renderApp({url: '/worship'});
     await pressControl('Prayers', 'radio');
@@ -215,7 +227,7 @@ describe('outside the player', () => {
 
   test('stops when the track’s download is removed', async () => {
     await playTrack(undefined, {accessory: <RemoveAllButton />});
-    await pressControl('Remove all downloads');
+    fireEvent.press(screen.getByRole('button', {name: 'Remove all downloads'}));
     await screen.findByText('Nothing is playing');
     expect(getOutput().paused).toBe(true);
   });

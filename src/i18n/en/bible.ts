@@ -51,7 +51,10 @@ export const bible = {
     previousChapter: 'Previous chapter, {{chapter}}',
     nextChapter: 'Next chapter, {{chapter}}',
     chapterRead: '{{chapter}} marked as read',
+    chapterReadFailed:
+      '{{chapter}} could not be marked as read. Check that your phone has free space.',
     read: 'Read',
+    showEarlierVerses: 'Show verses 1–{{lastVerse}}',
   },
   speech: {
     start: 'Read aloud',

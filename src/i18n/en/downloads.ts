@@ -22,6 +22,7 @@ export const downloads = {
     title: 'Remove {{title}}?',
     message: 'This frees {{size}}. You can download it again at any time.',
     confirm: 'Remove',
+    failed: 'That download could not be removed. Please try again.',
   },
   status: {
     bundled: 'Built in',

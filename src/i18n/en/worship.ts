@@ -14,6 +14,8 @@ export const worship = {
       downloaded: 'Downloaded',
     },
     section: {prayer: 'Guided prayers', music: 'Instrumental hymns'},
+    hymnNote:
+      'Hymns play one after another. Each is downloaded just before it plays.',
     offline: 'You are offline. Anything you have downloaded still plays.',
     emptyTitle: 'Nothing here yet',
     emptyMessage:

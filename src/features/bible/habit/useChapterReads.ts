@@ -2,24 +2,9 @@ import {keepPreviousData} from '@tanstack/react-query';
 
 import type {BookId} from '@/lib/scripture/books';
 import {useToday} from '@/services/ClockProvider';
-import {useServices} from '@/services/ServicesContext';
-import {useDatabaseMutation, useDatabaseQuery} from '@/services/storage';
+import {useDatabaseQuery} from '@/services/storage';
 
-import {
-  listReadChapters,
-  loadCurrentStreak,
-  saveChapterRead,
-  type ChapterRead,
-} from './chapterReads';
-
-export function useRecordChapterRead(options?: {onSuccess(): void}) {
-  const {clock} = useServices();
-  return useDatabaseMutation(
-    (transaction, read: ChapterRead, now) =>
-      saveChapterRead(transaction, read, now, clock.getTimeZone()),
-    options,
-  );
-}
+import {listReadChapters, loadCurrentStreak} from './chapterReads';
 
 /** Queries the numbers of the chapters of `book` that were ever read. */
 export function useReadChapters(book: BookId) {

@@ -40,3 +40,26 @@ test('Undo restores a removed highlight', async () => {
 
   expect(await screen.findByText('Psalm 23:1–2')).toBeVisible();
 });
+
+test('a failed removal keeps the bookmark', async () => {
+  const {databaseFiles} = await openSavedVerses();
+  await pressControl('Edit the bookmark on Psalm 23:4');
+  databaseFiles.failNextWrite();
+
+  await pressControl('Remove bookmark');
+  await screen.findByText(/could not be saved/);
+  await pressControl('Close');
+
+  expect(await screen.findByText('For the hard days')).toBeVisible();
+});
+
+test('a failed removal keeps the highlight', async () => {
+  const {databaseFiles} = await openSavedVerses();
+  await pressControl('Highlights', 'tab');
+  databaseFiles.failNextWrite();
+
+  await pressControl('Remove the highlight on Psalm 23:1–2');
+
+  expect(await screen.findByText(/could not be saved/)).toBeVisible();
+  expect(screen.getByText('Psalm 23:1–2')).toBeVisible();
+});

@@ -64,6 +64,27 @@ export function ChapterTitle({chapter, onOpenChapter}: ChapterEndProps) {
   );
 }
 
+interface ExpandButtonProps {
+  /** The last verse that is collapsed. */
+  lastVerse: number;
+  onPress(): void;
+}
+
+export function ExpandButton({lastVerse, onPress}: ExpandButtonProps) {
+  const {t} = useTranslation('bible');
+  return (
+    <Column align="center" style={styles.expand}>
+      <Button
+        label={t('reader.showEarlierVerses', {lastVerse})}
+        icon="arrow-up"
+        variant="tinted"
+        isCompact
+        onPress={onPress}
+      />
+    </Column>
+  );
+}
+
 export function ChapterFooter({chapter, onOpenChapter}: ChapterEndProps) {
   const {t} = useTranslation('bible');
   const {colors} = useTheme();
@@ -119,6 +140,7 @@ const styles = StyleSheet.create({
   title: {paddingTop: SPACING.xxl, paddingBottom: SPACING.md},
   arrow: {width: 40},
   chapterNumber: {fontFamily: FONTS.serif, fontSize: 48, lineHeight: 60},
+  expand: {paddingTop: SPACING.xl, paddingBottom: SPACING.md},
   footer: {paddingVertical: SPACING.xxl},
   ruleRow: {minHeight: 20},
   rule: {flex: 1, height: 1},

@@ -7,10 +7,14 @@ import type {ChapterReference} from '@/lib/scripture/books';
 import {CONTENT_COLUMN, SPACING} from '@/styles/tokens';
 
 import type {Chapter} from '../text/chapter';
-import {ChapterFooter, ChapterTitle} from './ChapterEnds';
+import {ChapterFooter, ChapterTitle, ExpandButton} from './ChapterEnds';
 import {getLineHeight} from './preferences/readerPreferences';
 import {HeadingText} from './typesetting/BlockText';
-import {buildChapterRows, type ChapterRow} from './typesetting/chapterRows';
+import {
+  buildChapterRows,
+  collapseLeadingRows,
+  type ChapterRow,
+} from './typesetting/chapterRows';
 import type {Typesetting} from './typesetting/RunSpan';
 import {VerseRow} from './typesetting/VerseRow';
 import {useVerseScroll, type VerseScrollOptions} from './useVerseScroll';
@@ -28,6 +32,9 @@ interface ChapterListProps extends VerseScrollOptions {
   language: string;
   typesetting: Typesetting;
   hasSelectionBar: boolean;
+  /** While false, a list that opens far into its chapter collapses the earlier rows. Read on mount. */
+  isExpanded: boolean;
+  onExpand(): void;
   /** Receives the scroll position, from 0 to 1. */
   scrollFraction: SharedValue<number>;
   /** Also called for a chapter that fits on the screen. */
@@ -44,6 +51,8 @@ export function ChapterList({
   language,
   typesetting,
   hasSelectionBar,
+  isExpanded,
+  onExpand,
   scrollFraction,
   onEndReached,
   onOpenChapter,
@@ -52,14 +61,23 @@ export function ChapterList({
   const bottomInset = useBottomInset();
   const scrollViewRef = useRef<ScrollView>(null);
   const metrics = useRef({offsetY: 0, viewportHeight: 0, contentHeight: 0});
-  const rows = useMemo(() => buildChapterRows(chapter.blocks), [chapter]);
-  const {topRowIndex, setRowHeight, setScrollOffset} = useVerseScroll(
-    scrollViewRef,
-    rows,
-    getLineHeight(typesetting.preferences),
-    scrollOptions,
+  const [openingVerse] = useState(isExpanded ? 1 : scrollOptions.topVerse);
+  const rows = useMemo(
+    () => collapseLeadingRows(buildChapterRows(chapter.blocks), openingVerse),
+    [chapter, openingVerse],
   );
+  const {topRowIndex, followedRowIndex, setRowHeight, setScrollOffset} =
+    useVerseScroll(
+      scrollViewRef,
+      rows,
+      getLineHeight(typesetting.preferences),
+      scrollOptions,
+    );
   const [rowCount, setRowCount] = useState(topRowIndex + BATCH_ROW_COUNT);
+  // Speech continues while the screen is locked, when no scroll event mounts its rows.
+  if (followedRowIndex >= rowCount) {
+    setRowCount(followedRowIndex + BATCH_ROW_COUNT);
+  }
   const mountedFraction = Math.min(1, rowCount / rows.length);
 
   function updateMetrics(change: Partial<typeof metrics.current>) {
@@ -82,6 +100,9 @@ export function ChapterList({
   function renderRow(row: ChapterRow) {
     if (row.type === 'title') {
       return <ChapterTitle chapter={chapter} onOpenChapter={onOpenChapter} />;
+    }
+    if (row.type === 'collapsed') {
+      return <ExpandButton lastVerse={row.verse - 1} onPress={onExpand} />;
     }
     if (row.type === 'heading') {
       return <HeadingText block={row} typesetting={typesetting} />;

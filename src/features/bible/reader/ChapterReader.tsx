@@ -1,24 +1,21 @@
 import {useIsFocused} from 'expo-router';
-import {useKeepAwake} from 'expo-keep-awake';
-import {useEffect, useEffectEvent, useState} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useState} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {useSharedValue} from 'react-native-reanimated';
 
 import {playSelectionHaptic} from '@/components/haptics';
+import {KeepAwake} from '@/components/KeepAwake';
 import {Skeleton, SkeletonBlock} from '@/components/Skeleton';
-import {useToast} from '@/components/Toast';
 import type {VerseReference} from '@/lib/scripture/books';
 import {parsePassage} from '@/lib/scripture/passage';
 import {useDatabaseQuery} from '@/services/storage';
 import {useIsForeground} from '@/services/useIsForeground';
 import {CONTENT_COLUMN, SPACING} from '@/styles/tokens';
 
-import {useRecordChapterRead} from '../habit/useChapterReads';
 import {loadChapterMarks} from '../marks/markRepository';
 import {StudySheet} from '../study/StudySheet';
 import {useChapter} from '../text/useChapter';
-import {formatChapter, isInRange, type VerseRange} from '../text/verseRanges';
+import {isInRange, type VerseRange} from '../text/verseRanges';
 import {BibleContent} from '../translations/BibleContent';
 import {BUNDLED_TRANSLATION} from '../translations/translation';
 import {useChosenTranslation} from '../translations/useTranslations';
@@ -29,13 +26,9 @@ import {SelectionBar} from './selection/SelectionBar';
 import type {Typesetting} from './typesetting/RunSpan';
 import {useChapterReadTimer} from './useChapterReadTimer';
 import {useReadAloud} from './useReadAloud';
+import {useSaveChapterRead} from './useSaveChapterRead';
 
 const SKELETON_WIDTHS = ['100%', '96%', '100%', '92%', '98%', '60%'] as const;
-
-function KeepAwake() {
-  useKeepAwake(undefined, {suppressDeactivateWarnings: true});
-  return null;
-}
 
 function ChapterSkeleton() {
   return (
@@ -65,8 +58,6 @@ export function ChapterReader({
   onScrollToVerse,
   onJump,
 }: ChapterReaderProps) {
-  const {t} = useTranslation('bible');
-  const showToast = useToast();
   const appearance = useReaderAppearance();
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
@@ -74,6 +65,7 @@ export function ChapterReader({
   const [selectedVerses, setSelectedVerses] = useState<number[]>([]);
   const [studyVerses, setStudyVerses] = useState<number[] | null>(null);
   const [hasReachedEnd, setHasReachedEnd] = useState(false);
+  const [isExpanded, setIsExpanded] = useState(false);
 
   const {translationId, translation = BUNDLED_TRANSLATION} =
     useChosenTranslation();
@@ -84,26 +76,17 @@ export function ChapterReader({
     database => loadChapterMarks(database, position),
   );
   const {spokenVerse, startReading, stopReading} = useReadAloud(
-    chapter?.verses ?? [],
+    chapter,
     translation.language,
   );
 
   const hasReadLongEnough = useChapterReadTimer(
     isFocused && isForeground && chapter !== null,
   );
-  const {mutate} = useRecordChapterRead({
-    onSuccess: () =>
-      showToast({
-        message: t('reader.chapterRead', {chapter: formatChapter(position)}),
-      }),
+  useSaveChapterRead(hasReadLongEnough && hasReachedEnd, {
+    ...position,
+    translation: translationId,
   });
-  const recordRead = useEffectEvent(() =>
-    mutate({...position, translation: translationId}),
-  );
-  const isRead = hasReadLongEnough && hasReachedEnd;
-  useEffect(() => {
-    if (isRead) recordRead();
-  }, [isRead]);
 
   const highlightsByVerse = new Map(
     marks.highlights.map(({verse, color}) => [verse, color]),
@@ -155,7 +138,7 @@ export function ChapterReader({
       />
       {chapter ? (
         <ChapterList
-          key={`${translationId} ${jumpCount}`}
+          key={`${translationId} ${jumpCount} ${isExpanded}`}
           chapter={chapter}
           language={translation.language}
           typesetting={typesetting}
@@ -163,6 +146,8 @@ export function ChapterReader({
           followedVerse={spokenVerse}
           scrollFraction={scrollFraction}
           hasSelectionBar={selectedVerses.length > 0}
+          isExpanded={isExpanded}
+          onExpand={() => setIsExpanded(true)}
           onScrollToVerse={onScrollToVerse}
           onEndReached={() => setHasReachedEnd(true)}
           onOpenChapter={nextChapter => onJump({...nextChapter, verse: 1})}

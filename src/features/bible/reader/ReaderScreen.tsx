@@ -9,6 +9,7 @@ import {parsePassage, type Passage} from '@/lib/scripture/passage';
 import {useSetting} from '@/services/storage';
 import {ThemeContext} from '@/styles/useTheme';
 
+import {verseReferenceSchema} from '../marks/markSchemas';
 import {getRangeInChapter, serializeChapter} from '../text/verseRanges';
 import {ChapterReader} from './ChapterReader';
 import {useReaderAppearance} from './preferences/useReaderAppearance';
@@ -69,11 +70,16 @@ export function ReaderScreen({isAboveTabs}: {isAboveTabs?: boolean}) {
   if (!passage) {
     return <NotFoundScreen />;
   }
+  const position = verseReferenceSchema.safeParse({
+    book: passage.book,
+    chapter: passage.startChapter,
+    verse: Number(verse),
+  });
   return (
     <Reader
       key={`${reference} ${verse}`}
       passage={passage}
-      initialVerse={passage.startVerse ?? (Number(verse) || 1)}
+      initialVerse={passage.startVerse ?? position.data?.verse ?? 1}
       isLookup={!!isAboveTabs && passage.startVerse !== null}
     />
   );

@@ -70,3 +70,14 @@ test('the time does not carry over to the next chapter', async () => {
 
   expect(await listReads(services)).toEqual([]);
 });
+
+test('a read that could not be saved offers a retry', async () => {
+  const services = await openChapter('Ps.117');
+  services.databaseFiles.failNextWrite();
+  await advanceClock(services, 30_000);
+  await screen.findByText(/could not be marked as read/);
+
+  await pressControl('Try again');
+
+  expect(await screen.findByText('Psalm 117 marked as read')).toBeVisible();
+});

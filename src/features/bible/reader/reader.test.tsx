@@ -37,6 +37,32 @@ test('a passage beyond the first batch of rows is mounted on opening', async () 
   expect(await findVerse(25)).toHaveAccessibleName(/laid low in the dust/);
 });
 
+test('opening far into a chapter mounts only the nearby verses', async () => {
+  await renderApp({url: '/passage/Ps.119.170'});
+
+  await findVerse(170);
+
+  expect(screen.queryByLabelText(/^Verse 150\./)).toBeNull();
+});
+
+test('the collapsed verses are shown on request', async () => {
+  await renderApp({url: '/passage/Ps.119.41'});
+
+  await pressControl(/^Show verses 1–/);
+
+  expect(await findVerse(1)).toBeOnTheScreen();
+});
+
+test('an invalid verse parameter opens the chapter at its start', async () => {
+  await renderApp({url: '/bible/read/Ruth.2?verse=-3'});
+
+  await pressControl('Back');
+
+  expect(
+    await screen.findByRole('button', {name: 'Continue reading, Ruth 2'}),
+  ).toBeVisible();
+});
+
 test('a reference that does not exist shows the not-found screen', async () => {
   await renderApp({url: '/passage/John.22'});
 

@@ -33,6 +33,8 @@ export function useVerseScroll(
   const isMotionReduced = useReducedMotion();
   const contextHeight = lineHeight * CONTEXT_LINE_COUNT;
   const topRowIndex = locateVerse(rows, topVerse)?.rowIndex ?? 0;
+  const followedRowIndex =
+    locateVerse(rows, followedVerse ?? topVerse)?.rowIndex ?? 0;
 
   /** Does nothing until every row up to that of `verse` has been measured. */
   function scrollToVerse(verse: number, animated: boolean) {
@@ -85,5 +87,5 @@ export function useVerseScroll(
 
   useEffect(() => () => clearTimeout(restTimeoutId.current), []);
 
-  return {topRowIndex, setRowHeight, setScrollOffset};
+  return {topRowIndex, followedRowIndex, setRowHeight, setScrollOffset};
 }

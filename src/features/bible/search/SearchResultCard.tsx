@@ -1,3 +1,5 @@
+import {memo} from 'react';
+
 import {PressableCard} from '@/components/Card';
 import {openPassage} from '@/components/openPassage';
 import {TextSpan, ThemedText} from '@/components/ThemedText';
@@ -6,7 +8,12 @@ import {createThemedStyles} from '@/styles/useTheme';
 
 import type {SearchResult} from '../text/search';
 
-export function SearchResultCard({result}: {result: SearchResult}) {
+/** Memoized because the list renders on every keystroke. */
+export const SearchResultCard = memo(function SearchResultCard({
+  result,
+}: {
+  result: SearchResult;
+}) {
   const styles = useStyles();
   const {book, chapter, verse, segments} = result;
   const osis = `${book}.${chapter}.${verse}`;
@@ -27,7 +34,7 @@ export function SearchResultCard({result}: {result: SearchResult}) {
       </ThemedText>
     </PressableCard>
   );
-}
+});
 
 const useStyles = createThemedStyles(({colors}) => ({
   match: {color: colors.amber, backgroundColor: colors.amberTint},

@@ -1,6 +1,6 @@
 import type {FlashListRef} from '@shopify/flash-list';
 import {useLocalSearchParams} from 'expo-router';
-import {useEffect, useRef, useState} from 'react';
+import {useEffect, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 import {useDebounce} from 'use-debounce';
@@ -55,8 +55,13 @@ export function SearchScreen() {
   const {translationId, translation} = useChosenTranslation();
   const {firstPageQuery, results, resultCount, isSettled, loadNextPage} =
     useVerseSearch(translationId, {text, testament});
-  const reference = text === '' ? null : parseOsisReference(text);
-  const referenceMessage = text === '' ? null : getReferenceMessage(text);
+  const [reference, referenceMessage] = useMemo(
+    () =>
+      text === ''
+        ? [null, null]
+        : [parseOsisReference(text), getReferenceMessage(text)],
+    [text],
+  );
   const isReference = reference !== null || referenceMessage !== null;
 
   const listRef = useRef<FlashListRef<SearchResult>>(null);

@@ -1,4 +1,5 @@
 import {keepPreviousData, useInfiniteQuery} from '@tanstack/react-query';
+import {useMemo} from 'react';
 
 import {
   getMediaQueryKey,
@@ -31,8 +32,12 @@ export function useVerseSearch(
     gcTime: 0,
   });
   const pages = pagesQuery.data?.pages;
-  const results = (pages ?? []).flatMap(page =>
-    page.status === 'ready' ? page.value.results : [],
+  const results = useMemo(
+    () =>
+      (pages ?? []).flatMap(page =>
+        page.status === 'ready' ? page.value.results : [],
+      ),
+    [pages],
   );
   const isSettled = pagesQuery.isSuccess && !pagesQuery.isPlaceholderData;
   // The count reads every match, so it waits for the first page.

@@ -121,3 +121,15 @@ it('refreshes the catalog on reconnection', async () => {
   await waitFor(() => expect(services.mediaStore.refreshCount).toBe(1));
   expect(await screen.findByText('King James Version')).toBeVisible();
 });
+
+it('keeps a translation whose removal fails', async () => {
+  services.mediaStore.install(KJV_PATH);
+  services.mediaStore.remove = () => Promise.reject(new Error('I/O error'));
+  await openDownloads();
+
+  await pressControl('Remove King James Version');
+  await pressControl('Remove');
+
+  expect(await screen.findByText(/could not be removed/)).toBeVisible();
+  expect(screen.getByText('On this phone · 8.3 MB')).toBeVisible();
+});

@@ -11,6 +11,7 @@ import {QueryContent} from '@/components/QueryContent';
 import {Screen} from '@/components/Screen';
 import {ScreenHeader} from '@/components/ScreenHeader';
 import {Section} from '@/components/Section';
+import {ThemedText} from '@/components/ThemedText';
 import {
   useCatalogRefresh,
   useMediaCatalog,
@@ -59,6 +60,11 @@ export function WorshipScreen() {
     return KINDS.filter(kind => tracks.some(track => track.kind === kind)).map(
       kind => (
         <Section key={kind} title={t(`list.section.${kind}`)}>
+          {kind === 'music' && isOnline && (
+            <ThemedText variant="caption" color="textTertiary">
+              {t('list.hymnNote')}
+            </ThemedText>
+          )}
           <RowGroup>
             {tracks
               .filter(track => track.kind === kind)

@@ -1,9 +1,10 @@
 import {
   createAudioPlayer,
-  setAudioModeAsync,
   type AudioMetadata,
   type AudioPlayer,
 } from 'expo-audio';
+
+import {enablePlaybackMode} from '@/services/audioMode';
 
 export type OutputEvent =
   | {type: 'progress'; isPlaying: boolean; positionSec: number}
@@ -21,12 +22,7 @@ export class AudioOutput {
     if (this.player) {
       return;
     }
-    // `doNotMix` makes the system pause playback for a call, and lock-screen controls require it.
-    await setAudioModeAsync({
-      playsInSilentMode: true,
-      shouldPlayInBackground: true,
-      interruptionMode: 'doNotMix',
-    });
+    await enablePlaybackMode();
     this.player ??= this.createPlayer();
   }
 

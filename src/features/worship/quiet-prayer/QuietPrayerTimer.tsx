@@ -1,4 +1,3 @@
-import {useKeepAwake} from 'expo-keep-awake';
 import {useEffect, useEffectEvent} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -6,6 +5,7 @@ import {StyleSheet} from 'react-native';
 import {Banner} from '@/components/Banner';
 import {Button} from '@/components/Button';
 import {playSuccessHaptic} from '@/components/haptics';
+import {KeepAwake} from '@/components/KeepAwake';
 import {Row} from '@/components/Layout';
 import {useBackButton} from '@/components/Overlay';
 import {PassageText} from '@/features/bible/PassageText';
@@ -101,11 +101,6 @@ export function QuietPrayerTimer({
       )}
     </QuietPrayerFrame>
   );
-}
-
-function KeepAwake() {
-  useKeepAwake(undefined, {suppressDeactivateWarnings: true});
-  return null;
 }
 
 function RunningRing({countdown}: {countdown: Countdown}) {

@@ -144,3 +144,14 @@ test('a failed share shows an error in the sheet', async () => {
 
   expect(await screen.findByText(/could not be shared/)).toBeVisible();
 });
+
+test('a failed highlight keeps the selection', async () => {
+  const {databaseFiles} = await renderApp({url: '/passage/Ps.117'});
+  await selectVerses(1);
+  databaseFiles.failNextWrite();
+
+  await pressControl('Highlight yellow');
+
+  expect(await screen.findByText(/could not be saved/)).toBeVisible();
+  expect(await findVerse(1)).toBeChecked();
+});

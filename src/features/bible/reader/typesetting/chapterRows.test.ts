@@ -4,6 +4,7 @@ import {openTestConnection} from '@test/database';
 import {loadChapter} from '../../text/chapter';
 import {
   buildChapterRows,
+  collapseLeadingRows,
   findVerseAt,
   locateVerse,
   splitWords,
@@ -104,4 +105,19 @@ test('splitWords keeps a footnote and the punctuation after it in one word', () 
     [{...run, text: 'my '}],
     [{...run, text: 'soul'}],
   ]);
+});
+
+test('collapseLeadingRows keeps every row for an early verse', async () => {
+  const rows = await loadRows('web', 'Ps', 119);
+
+  expect(collapseLeadingRows(rows, 20)).toBe(rows);
+});
+
+test('collapseLeadingRows keeps each verse from that of its collapsed row on', async () => {
+  const rows = await loadRows('web', 'Ps', 119);
+
+  const [collapsedRow, ...keptRows] = collapseLeadingRows(rows, 170);
+
+  expect(collapsedRow).toEqual({type: 'collapsed', verse: 163});
+  expect(locateVerse(keptRows, 163)).toEqual({rowIndex: 0, fraction: 0});
 });

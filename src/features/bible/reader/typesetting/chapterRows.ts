@@ -20,12 +20,22 @@ export interface TextRow {
   hasSpaceAbove: boolean;
 }
 
-export type ChapterRow = {type: 'title'} | HeadingBlock | TextRow;
+/** Replaces the rows before `verse`. */
+interface CollapsedRow {
+  type: 'collapsed';
+  verse: number;
+}
+
+export type ChapterRow =
+  {type: 'title'} | CollapsedRow | HeadingBlock | TextRow;
 
 /** Bounds the error of a VerseExtent. Reina-Valera has one paragraph per chapter. */
 const MAX_PARAGRAPH_LENGTH = 1200;
 const TARGET_PART_LENGTH = 600;
 const SENTENCE_END = /[.?!][”’»)]*\s*$/;
+
+const MAX_LEADING_ROW_COUNT = 40;
+const CONTEXT_ROW_COUNT = 8;
 
 const VERSE_NUMBER_LENGTH = 2;
 const MIN_OMISSION_LENGTH = 40;
@@ -142,9 +152,24 @@ export function locateVerse(
 /** Returns the verse that lies `fraction` of the way down `row`. */
 export function findVerseAt(row: ChapterRow, fraction: number): number {
   if (row.type === 'title') return 1;
-  if (row.type === 'heading') return row.verse;
+  if (!isTextRow(row)) return row.verse;
   const extent = row.extents.find(item => fraction < item.endFraction);
   return (extent ?? row.extents.at(-1))?.verse ?? 1;
+}
+
+/** If more than MAX_LEADING_ROW_COUNT rows precede `verse`, collapses all but the last CONTEXT_ROW_COUNT. */
+export function collapseLeadingRows(
+  rows: ChapterRow[],
+  verse: number,
+): ChapterRow[] {
+  const rowIndex = locateVerse(rows, verse)?.rowIndex ?? 0;
+  const contextRow = rows[rowIndex - CONTEXT_ROW_COUNT];
+  if (rowIndex <= MAX_LEADING_ROW_COUNT || !contextRow) return rows;
+  const firstVerse = findVerseAt(contextRow, 0);
+  const firstRowIndex = rows.findIndex(
+    row => findVerseAt(row, 1) >= firstVerse,
+  );
+  return [{type: 'collapsed', verse: firstVerse}, ...rows.slice(firstRowIndex)];
 }
 
 /** Splits `runs` after each space. A word keeps one run for each style in it. */
