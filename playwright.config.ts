@@ -15,6 +15,8 @@ export default defineConfig({
   timeout: 180_000,
   expect: {timeout: 30_000},
   workers: 1,
+  retries: process.env.CI ? 1 : 0,
+  globalSetup: './e2e/buildBundle.ts',
   reporter: 'list',
   use: {
     baseURL: `http://localhost:${port}`,
