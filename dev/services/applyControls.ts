@@ -107,7 +107,7 @@ function wrapMediaStore(mediaStore: MediaStore): MediaStore {
       if (options?.shouldRefresh) {
         assertOnline('catalog.json');
       }
-      return mediaStore.list(options);
+      return runRead(() => mediaStore.list(options), 'catalogMode');
     },
     async download(remotePath, options) {
       assertOnline(remotePath);
@@ -132,12 +132,15 @@ function waitForControlChange() {
   });
 }
 
-async function runRead<Result>(read: () => Promise<Result>): Promise<Result> {
-  while (getControls().databaseMode === 'readsHang') {
+async function runRead<Result>(
+  read: () => Promise<Result>,
+  control: 'databaseMode' | 'catalogMode' = 'databaseMode',
+): Promise<Result> {
+  while (getControls()[control] === 'readsHang') {
     await waitForControlChange();
   }
-  if (getControls().databaseMode === 'readsFail') {
-    throw new Error('Read failed because databaseMode is readsFail');
+  if (getControls()[control] === 'readsFail') {
+    throw new Error(`Read failed because ${control} is readsFail`);
   }
   return read();
 }

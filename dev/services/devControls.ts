@@ -18,6 +18,8 @@ export interface DevControls {
   notificationPermission: 'system' | PushPermission;
   /** A failure reason makes every download fail with it. */
   downloadMode: 'normal' | 'slow' | Exclude<DownloadFailureReason, 'cancelled'>;
+  /** For browser tests: the menu has no switch for it. */
+  catalogMode: 'normal' | 'readsHang' | 'readsFail';
   databaseMode: 'normal' | 'readsHang' | 'readsFail' | 'writesFail';
   deviceLockResult: 'system' | 'accepted' | 'rejected' | 'unavailable';
   isMenuHidden: boolean;
@@ -29,6 +31,7 @@ export const DEFAULT_CONTROLS: DevControls = {
   isOffline: false,
   notificationPermission: 'system',
   downloadMode: 'normal',
+  catalogMode: 'normal',
   databaseMode: 'normal',
   deviceLockResult: 'system',
   isMenuHidden: false,
