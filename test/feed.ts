@@ -9,11 +9,6 @@ import {createTestServices} from './fakes/createTestServices';
 import {createFast, insertFasts} from './fixtures/fasts';
 import {renderSignedIn} from './signIn';
 
-// A real listener delivers a snapshot at any moment, also between two steps, where no act() can cover it.
-beforeEach(() => {
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-});
-
 /** Signs in on a phone whose clock agrees with the server's. */
 export function renderMember(url, options = {}) {
   return renderSignedIn({

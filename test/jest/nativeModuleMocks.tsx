@@ -5,7 +5,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 // expo-router's testing library installs this mock too, so the missing hook is added to it here.
 jest.mock('react-native-reanimated/mock', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
-  useReducedMotion: () => false,
+  useReducedMotion: jest.fn(() => false),
 }));
 jest.mock('react-native-reanimated', () =>
   require('react-native-reanimated/mock'),

@@ -1,13 +1,15 @@
-import {notifyManager, timeoutManager} from '@tanstack/react-query';
-import {act, configure} from '@testing-library/react-native';
+import {timeoutManager} from '@tanstack/react-query';
+import {configure} from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
 
 import './nativeModuleMocks';
 
 Object.assign(globalThis, globalThis.nodeFetchApi);
 
-// React Query notifies components from a timer, which can fire between two steps of a test.
-notifyManager.setNotifyFunction(notify => act(notify));
+// Real timers and listeners also render between two steps of a test, where no act() can cover them.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
 
 // An unused query or mutation holds a 5-minute garbage collection timer, which must not keep Jest running.
 timeoutManager.setTimeoutProvider({
