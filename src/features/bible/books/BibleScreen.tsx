@@ -92,11 +92,7 @@ function Shortcuts() {
   return (
     <Row gap="sm" align="stretch" isWrapping>
       <Shortcut
-        label={
-          dayCount === undefined
-            ? t('home.streakTitle')
-            : t('home.streak', {dayCount})
-        }
+        label={dayCount ? t('home.streak', {dayCount}) : t('home.streakTitle')}
         icon="flame"
         tone="amber"
         href="/streak"

@@ -1,4 +1,4 @@
-import {useMemo, useRef, useState} from 'react';
+import {useEffect, useMemo, useRef, useState} from 'react';
 import {ScrollView, View} from 'react-native';
 import type {SharedValue} from 'react-native-reanimated';
 
@@ -79,6 +79,11 @@ export function ChapterList({
     setRowCount(followedRowIndex + BATCH_ROW_COUNT);
   }
   const mountedFraction = Math.min(1, rowCount / rows.length);
+  const collapsedFraction =
+    rows[0]?.type === 'collapsed'
+      ? (rows[0].verse - 1) / chapter.verses.length
+      : 0;
+  useEffect(() => () => scrollFraction.set(0), [scrollFraction]);
 
   function updateMetrics(change: Partial<typeof metrics.current>) {
     metrics.current = {...metrics.current, ...change};
@@ -86,8 +91,10 @@ export function ChapterList({
     if (viewportHeight === 0 || contentHeight === 0) return;
 
     const maxOffset = contentHeight / mountedFraction - viewportHeight;
+    const offsetFraction =
+      maxOffset > 0 ? Math.min(1, Math.max(0, offsetY / maxOffset)) : 0;
     scrollFraction.set(
-      maxOffset > 0 ? Math.min(1, Math.max(0, offsetY / maxOffset)) : 0,
+      collapsedFraction + (1 - collapsedFraction) * offsetFraction,
     );
     const heightBelow = contentHeight - viewportHeight - offsetY;
     if (mountedFraction === 1) {
