@@ -24,7 +24,8 @@ export async function createAuthUser({
     `http://${host}/identitytoolkit.googleapis.com/v1/accounts:signUp?key=demo-api-key`,
     {
       method: 'POST',
-      headers: {'Content-Type': 'application/json'},
+      // The emulator can close an idle socket just as fetch reuses it.
+      headers: {Connection: 'close', 'Content-Type': 'application/json'},
       body: JSON.stringify({email, password, returnSecureToken: true}),
     },
   );

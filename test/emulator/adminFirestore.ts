@@ -3,14 +3,14 @@ import {getFirestore} from 'firebase-admin/firestore';
 
 import {getEmulatorHost, PROJECT_ID} from './environment';
 
-getEmulatorHost('FIRESTORE_EMULATOR_HOST');
-// Without this, Google's auth library looks for a cloud metadata server.
-process.env.METADATA_SERVER_DETECTION = 'none';
+/** Returns a client that bypasses the rules, for the emulator project `projectId`. */
+export function createAdminFirestore(projectId: string) {
+  getEmulatorHost('FIRESTORE_EMULATOR_HOST');
+  return getFirestore(initializeApp({projectId}, projectId));
+}
 
-/** Bypasses the rules. Test files share its data, so never clear it. */
-export const adminFirestore = getFirestore(
-  initializeApp({projectId: PROJECT_ID}, 'emulator-admin'),
-);
+/** Test files share its data, so never clear it. */
+export const adminFirestore = createAdminFirestore(PROJECT_ID);
 
 /** Returns undefined for a missing document. */
 export async function readDocument(path: string) {

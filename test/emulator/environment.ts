@@ -1,3 +1,7 @@
+// Without this, the Admin SDK looks for credentials on a cloud metadata server. Everything
+// that uses the Admin SDK with the emulators imports this module.
+process.env.METADATA_SERVER_DETECTION = 'none';
+
 export const PROJECT_ID = 'demo-horeb';
 
 /** Returns `host:port`. It throws outside the emulators, so that nothing reaches a real project. */

@@ -1,14 +1,20 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
+import {router} from 'expo-router';
 import {getApp} from 'firebase-admin/app';
 import {getAuth} from 'firebase-admin/auth';
 
 import {useDatabaseQuery} from '@/services/storage';
+import {HOUR_MS} from '@contracts/time';
 import {createAccount} from '@test/emulator/accounts';
 import {readDocument} from '@test/emulator/adminFirestore';
+import {PROJECT_ID} from '@test/emulator/environment';
+import {createTestServices} from '@test/fakes/createTestServices';
+import {createFast, insertFasts} from '@test/fixtures/fasts';
 import {
   pressControl,
   renderApp,
   restartApp,
+  resumeAfter,
   storeSetting,
 } from '@test/renderApp';
 import {renderSignedIn, submitSignIn} from '@test/signIn';
@@ -44,14 +50,45 @@ const readProfile = ({userId}) => readDocument(`users/${userId}`);
 
 afterEach(() => jest.useRealTimers());
 
-test('a guest makes no Firebase call on any tab', async () => {
-  const services = await renderApp();
-  for (const name of ['Plans', 'Bible', 'Journal', 'Community', 'Home']) {
-    await pressControl(name, 'tab');
-    await screen.findByRole('tab', {name, selected: true});
+describe('a guest whose open fast a signed-out account shared with a group', () => {
+  function renderGuest() {
+    const services = createTestServices();
+    const fast = createFast({
+      startAt: services.clock.getNow() - HOUR_MS,
+      userId: 'user-1',
+      isShared: true,
+      groupId: 'group-1',
+    });
+    return renderApp({
+      services,
+      seed: transaction => insertFasts(transaction, [fast]),
+    });
   }
 
-  expect(services.firebase.callCount).toBe(0);
+  test('makes no Firebase call on any tab, nor on a resume', async () => {
+    const services = await renderGuest();
+    await screen.findByText('Day 1 of 7');
+    for (const name of ['Plans', 'Bible', 'Journal', 'Community']) {
+      await pressControl(name, 'tab');
+      await screen.findByRole('tab', {name, selected: true});
+    }
+    await screen.findByText(GUEST_TEXT);
+    await resumeAfter(services, HOUR_MS);
+
+    expect(services.firebase.callCount).toBe(0);
+  });
+
+  test.each([
+    ['/fast', 'End fast'],
+    ['/group/group-1', GUEST_TEXT],
+    ['/join/ABCDEF', 'First, a free account'],
+  ])('makes no Firebase call on %s', async (url, readyText) => {
+    const services = await renderGuest();
+    await act(async () => router.push(url));
+    await screen.findByText(readyText);
+
+    expect(services.firebase.callCount).toBe(0);
+  });
 });
 
 test('the member is known after a restart, before the session is restored', async () => {
@@ -101,7 +138,7 @@ test('a launch after sign-out makes no Firebase call', async () => {
 
 test('a revoked session returns to guest', async () => {
   const {services, account} = await renderSignedIn({url: '/account'});
-  await getAuth(getApp('emulator-admin')).updateUser(account.userId, {
+  await getAuth(getApp(PROJECT_ID)).updateUser(account.userId, {
     disabled: true,
   });
   const {currentUser} = services.connectFirebase().auth;
