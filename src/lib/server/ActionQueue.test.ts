@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import {ActionQueue, MAX_QUEUE_LENGTH} from './ActionQueue';
 import {ServerError} from './serverError';
+import {awaitRequest} from './timeout';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -9,6 +10,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 
 const createPray = postId => ({type: 'pray', request: {postId}});
 const [FIRST, SECOND, THIRD] = ['first', 'second', 'third'].map(createPray);
+const JOIN = {type: 'joinGroupByCode', request: {code: 'ABCDEF'}};
 const settlePromises = () => jest.advanceTimersByTimeAsync(0);
 
 function createQueue({userId = 'user-a', isRunning = true} = {}) {
@@ -90,7 +92,7 @@ test('sends the replacement of an action in flight', async () => {
 });
 
 test.each(['network', 'timeout', 'contention'])(
-  'retries after %s, before any later action',
+  'retries after %s, before any later action of its category',
   async reason => {
     const {queue, send, getSentActions} = createQueue({isRunning: false});
     send.mockRejectedValueOnce(new ServerError(reason));
@@ -104,6 +106,36 @@ test.each(['network', 'timeout', 'contention'])(
     expect(getSentActions()).toEqual([FIRST, FIRST, SECOND]);
   },
 );
+
+test('an action that keeps failing does not delay another category', async () => {
+  const {queue, send} = createQueue();
+  send.mockImplementation(async ({type}) => {
+    if (type === 'pray') throw new ServerError('network');
+  });
+  await queue.enqueue(FIRST);
+  await settlePromises();
+
+  expect(await queue.submit(JOIN)).toMatchObject({status: 'sent'});
+});
+
+test('submit returns pending after the first timeout in any category', async () => {
+  const {queue, send} = createQueue();
+  send.mockImplementation(() => awaitRequest(new Promise(() => {}), 1000));
+  await queue.enqueue(FIRST);
+  const result = queue.submit(JOIN);
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(await result).toEqual({status: 'pending'});
+});
+
+test('starts sending once a failed read of the storage succeeds', async () => {
+  await createQueue({isRunning: false}).queue.enqueue(FIRST);
+  AsyncStorage.getItem.mockRejectedValueOnce(new Error('database is locked'));
+  const {getSentActions} = createQueue();
+  await jest.runAllTimersAsync();
+
+  expect(getSentActions()).toEqual([FIRST]);
+});
 
 test('drops a refused action and reports it', async () => {
   const {queue, send, onOutcome} = createQueue();

@@ -2,6 +2,7 @@ import {Mutex} from 'async-mutex';
 import {createStore} from 'zustand/vanilla';
 
 import {
+  ACTION_CATEGORIES,
   actionSchema,
   isOutcomeOfType,
   type Action,
@@ -12,7 +13,11 @@ import {
 } from './actions';
 import {getBackoffDelayMs} from './backoff';
 import {readQueue, writeQueue, type QueueEntry} from './queueStorage';
-import {ServerError, toServerError} from './serverError';
+import {
+  ServerError,
+  toServerError,
+  type ServerErrorReason,
+} from './serverError';
 
 export const MAX_QUEUE_LENGTH = 200;
 
@@ -29,7 +34,14 @@ type Send = (action: Action) => Promise<ActionResponse<ActionType>>;
 /** Receives null when the wait ends without an outcome. */
 type Waiter = (outcome: ActionOutcome | null) => void;
 
-/** One user's unsent actions. It stores each before sending it, and sends one at a time, in order. */
+/** The reason of the retryable failure, by action category. */
+type Failures = Map<string, ServerErrorReason>;
+
+function getCategory({action}: QueueEntry): string {
+  return ACTION_CATEGORIES[action.type];
+}
+
+/** One user's unsent actions. It stores each before sending it, and sends one at a time. */
 export class ActionQueue {
   /** The stored entries, including the one in flight. */
   readonly store = createStore<QueueEntry[]>(() => []);
@@ -132,18 +144,47 @@ export class ActionQueue {
     }
     this.isFlushing = true;
     clearTimeout(this.retryTimeoutId);
+    const failures: Failures = new Map();
     try {
       await this.load();
-      let [entry] = this.store.getState();
-      while (entry && this.isRunning) {
-        await this.processEntry(entry);
-        this.retryCount = 0;
-        [entry] = this.store.getState();
+      let entry = this.findNextEntry(failures);
+      while (entry) {
+        await this.attemptEntry(entry, failures);
+        entry = this.findNextEntry(failures);
       }
-    } catch (error) {
-      this.scheduleRetry(toServerError(error));
+      if (failures.size === 0) {
+        this.retryCount = 0;
+        return;
+      }
+      this.releaseWaiters(
+        queued => failures.get(getCategory(queued)) !== 'contention',
+      );
+      this.scheduleRetry();
+    } catch {
+      // `load` failed, so there are no entries and no waiters yet.
+      this.scheduleRetry();
     } finally {
       this.isFlushing = false;
+    }
+  }
+
+  /** Returns the oldest entry whose category has not failed in this flush. */
+  private findNextEntry(failures: Failures): QueueEntry | undefined {
+    return this.isRunning
+      ? this.store.getState().find(entry => !failures.has(getCategory(entry)))
+      : undefined;
+  }
+
+  private async attemptEntry(entry: QueueEntry, failures: Failures) {
+    try {
+      await this.processEntry(entry);
+    } catch (error) {
+      const {reason} = toServerError(error);
+      failures.set(getCategory(entry), reason);
+      // Otherwise a form would wait through one timeout per category.
+      if (reason === 'timeout') {
+        this.releaseWaiters();
+      }
     }
   }
 
@@ -178,10 +219,7 @@ export class ActionQueue {
     }
   }
 
-  private scheduleRetry({reason}: ServerError): void {
-    if (reason !== 'contention') {
-      this.releaseWaiters();
-    }
+  private scheduleRetry(): void {
     if (this.isRunning) {
       this.retryTimeoutId = setTimeout(
         () => void this.flush(),

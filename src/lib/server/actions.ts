@@ -24,6 +24,24 @@ const REQUEST_SCHEMAS = {
 export type ActionType = keyof typeof REQUEST_SCHEMAS;
 type WriteType = 'pray' | 'report' | 'updateProfile';
 
+/**
+ * Actions of one category are sent in order, and never wait for a retry in another.
+ * Presence belongs with the profile, because a post needs its `shareInFeed`.
+ */
+export const ACTION_CATEGORIES = {
+  saveProfile: 'profile',
+  updateProfile: 'profile',
+  syncPresence: 'profile',
+  createGroup: 'groups',
+  joinGroupByCode: 'groups',
+  deleteMembership: 'groups',
+  updateGroup: 'groups',
+  removeMember: 'groups',
+  deleteGroup: 'groups',
+  pray: 'posts',
+  report: 'posts',
+} satisfies Record<ActionType, string>;
+
 type ActionRequest<Type extends ActionType> = z.infer<
   (typeof REQUEST_SCHEMAS)[Type]
 >;
