@@ -1,8 +1,9 @@
 export const account = {
   createAccount: 'Create an account',
   post: {
-    day: 'Day {{day}}',
-    dayOfTotal: 'Day {{day}} of {{total}}',
+    // No-break spaces keep the day together at the end of a long line.
+    day: 'Day\u00a0{{day}}',
+    dayOfTotal: 'Day\u00a0{{day}}\u00a0of\u00a0{{total}}',
   },
   invitation: {
     title: 'You don’t have to fast alone',

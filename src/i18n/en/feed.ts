@@ -17,6 +17,7 @@ export const feed = {
     messagePlaceholder: 'Ask others to pray with you',
     messageBlocked:
       'Please reword this. Messages can’t include links or offensive words.',
+    preview: 'Others see: {{displayName}}\u00a0· {{details}}',
     previewTitle: 'What other members see',
     shareTitle: 'Share this fast?',
     shareConfirm: 'Share in the feed',

@@ -86,8 +86,8 @@ export function FeedView({
             post={post}
             isOwn={post.userId === userId}
             {...actions.getPrayState(post)}
-            onPray={() => actions.sendPray(post)}
-            onOpenMenu={() => setMenuPost(post)}
+            onPray={actions.sendPray}
+            onOpenMenu={setMenuPost}
           />
         )}
         ListHeaderComponent={

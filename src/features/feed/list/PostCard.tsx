@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -20,11 +21,12 @@ interface PostCardProps {
   isOwn: boolean;
   hasPrayed: boolean;
   prayCount: number;
-  onPray(): void;
-  onOpenMenu(): void;
+  onPray(post: FeedPost): void;
+  onOpenMenu(post: FeedPost): void;
 }
 
-export function PostCard({
+// The list renders again on every touch.
+export const PostCard = memo(function PostCard({
   post,
   isOwn,
   hasPrayed,
@@ -52,7 +54,7 @@ export function PostCard({
                 label={t('post.menu', {displayName})}
                 icon="ellipsis-horizontal"
                 color="textTertiary"
-                onPress={onOpenMenu}
+                onPress={() => onOpenMenu(post)}
               />
             )}
           </View>
@@ -64,7 +66,7 @@ export function PostCard({
           <PrayButton
             displayName={displayName}
             hasPrayed={hasPrayed}
-            onPress={onPray}
+            onPress={() => onPray(post)}
           />
           {prayCount > 0 && (
             <ThemedText variant="caption" color="textTertiary">
@@ -83,7 +85,7 @@ export function PostCard({
       )}
     </Card>
   );
-}
+});
 
 /** A pray cannot be undone, so the prayed state is disabled, but it keeps its full color. */
 function PrayButton({

@@ -4,6 +4,7 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
+import {useCallback} from 'react';
 import {z} from 'zod';
 
 import {useToast} from '@/components/Toast';
@@ -95,6 +96,12 @@ export function usePostActions(userId: string, posts: FeedPost[]) {
     schema: praySchema,
   });
 
+  const sendPray = useCallback(
+    (post: FeedPost) =>
+      sendAction({post, action: {type: 'pray', request: {postId: post.id}}}),
+    [sendAction],
+  );
+
   return {
     reportedPostIds: new Set(
       records.filter(({type}) => type === 'report').map(({postId}) => postId),
@@ -110,8 +117,7 @@ export function usePostActions(userId: string, posts: FeedPost[]) {
         prayCount: Math.max(post.prayCount, record ? record.prayCount + 1 : 0),
       };
     },
-    sendPray: (post: FeedPost) =>
-      sendAction({post, action: {type: 'pray', request: {postId: post.id}}}),
+    sendPray,
     sendReport: (post: FeedPost, reason: ReportReason, onQueued: () => void) =>
       sendAction(
         {post, action: {type: 'report', request: {postId: post.id, reason}}},

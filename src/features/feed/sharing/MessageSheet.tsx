@@ -1,9 +1,13 @@
 import {useMutation} from '@tanstack/react-query';
+import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
 import {Banner} from '@/components/Banner';
 import {Button} from '@/components/Button';
+import {Card} from '@/components/Card';
 import {Sheet} from '@/components/Sheet';
+import {ThemedText} from '@/components/ThemedText';
+import {PostHeader} from '@/features/account/PostHeader';
 import type {Member} from '@/features/account/session/settings';
 import {updateFast} from '@/features/fasting/data/fastRepository';
 import {useFastStage} from '@/features/fasting/data/useFasts';
@@ -11,7 +15,7 @@ import type {Fast} from '@/features/fasting/types';
 import {useDatabaseMutation} from '@/services/storage';
 
 import {getOwnershipChanges, isSharedBy} from '../presence/desiredPresence';
-import {MessageFields} from './MessageFields';
+import {MessageField} from './MessageField';
 import {useEnableSharing} from './useEnableSharing';
 import {useMessageForm, type MessageValues} from './useMessageForm';
 
@@ -33,30 +37,38 @@ export function MessageSheet({fast, member, onClose}: MessageSheetProps) {
   const {mutateAsync: saveChanges} = useDatabaseMutation(updateFast);
   const {mutate: shareFast, isPending} = useMutation({
     // The fast is saved first, so that the profile's change cannot publish an earlier message.
-    mutationFn: async ({message}: MessageValues) => {
+    mutationFn: async (values: MessageValues) => {
       await saveChanges({
         id: fast.id,
         ...getOwnershipChanges(fast, member.userId),
         isShared: true,
-        feedMessage: message || null,
+        feedMessage: values.message || null,
       });
       await enableSharing();
     },
     onSuccess: () => onClose(),
   });
 
+  const message = useWatch({control, name: 'message'}).trim();
   const isShared = isSharedBy(fast, member);
   return (
     <Sheet
       title={t(isShared ? 'sharing.editTitle' : 'sharing.shareTitle')}
       hasUnsavedText={hasUnsavedText}
       onClose={onClose}>
-      <MessageFields
-        control={control}
-        profile={member.profile}
-        planId={fast.planId}
-        day={currentDay}
-      />
+      <MessageField control={control} />
+      <Card style={{borderStyle: 'dashed'}}>
+        <ThemedText variant="footnote" color="textTertiary">
+          {t('sharing.previewTitle')}
+        </ThemedText>
+        <PostHeader
+          displayName={member.profile.displayName}
+          country={member.profile.country}
+          planId={fast.planId}
+          day={currentDay}
+        />
+        {message !== '' && <ThemedText>{message}</ThemedText>}
+      </Card>
       {!member.profile.shareInFeed && (
         <Banner
           icon="people"

@@ -31,11 +31,12 @@ describe('the start sheet', () => {
     ).toBeNull();
   });
 
-  test('previews the message as it is typed', async () => {
+  test('previews the post', async () => {
     await openStartSheet();
-    await fillField(MESSAGE_LABEL, 'Saved from hell by grace');
     expect(
-      await screen.findByText('Saved from hell by grace'),
+      await screen.findByText(
+        'Others see: Ruth · United States · Daniel Fast · Day 1 of 7',
+      ),
     ).toBeOnTheScreen();
   });
 
@@ -92,6 +93,15 @@ describe('the timer’s card', () => {
     await insertPray(postId);
     expect(
       await screen.findByText('1 person is praying for you'),
+    ).toBeOnTheScreen();
+  });
+
+  test('previews the message as it is typed', async () => {
+    await renderMemberFast();
+    await pressControl('Add a message');
+    await fillField(MESSAGE_LABEL, 'Saved from hell by grace');
+    expect(
+      await screen.findByText('Saved from hell by grace'),
     ).toBeOnTheScreen();
   });
 

@@ -1,15 +1,18 @@
-import {useState, type ComponentProps} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {RowGroup} from '@/components/Card';
 import {SwitchRow} from '@/components/ListRow';
+import type {PlanId} from '@/content/plans/types';
 import {useAccount} from '@/features/account/useAccount';
+import {useFormatPostDetails} from '@/features/account/useFormatPostDetails';
 import {buildOpenFast} from '@/features/fasting/fastRules';
 import {getFastDay} from '@/features/fasting/progress';
 import type {StartExtension} from '@/features/fasting/start/startExtension';
 import {useCurrentMinute, useTimeZone} from '@/services/ClockProvider';
+import type {UserProfile} from '@contracts/profile';
 
-import {MessageFields} from './MessageFields';
+import {MessageField} from './MessageField';
 import {useEnableSharing} from './useEnableSharing';
 import {useMessageForm, type MessageValues} from './useMessageForm';
 
@@ -33,24 +36,17 @@ export function useStartExtension(): StartExtension | undefined {
     renderFields: plan => (
       <>
         <RowGroup>
-          <SwitchRow
-            icon="people"
-            tone="emerald"
-            title={t('sharing.title')}
-            subtitle={t(
-              isShared && !profile.shareInFeed
-                ? 'sharing.enablesAccount'
-                : 'sharing.subtitle',
-            )}
+          <SharingSwitch
+            profile={profile}
+            planId={plan.id}
             value={isShared}
             onChange={setSharingChoice}
           />
         </RowGroup>
         {isShared && (
-          <StartMessageFields
+          <MessageField
             control={control}
-            profile={profile}
-            planId={plan.id}
+            hint={profile.shareInFeed ? undefined : t('sharing.enablesAccount')}
           />
         )}
       </>
@@ -67,11 +63,35 @@ export function useStartExtension(): StartExtension | undefined {
   };
 }
 
-/** Previews the first day that the post will show, which is not 1 for a late start of Lent. */
-function StartMessageFields(
-  props: Omit<ComponentProps<typeof MessageFields>, 'day'>,
-) {
-  const options = {planId: props.planId, timeZone: useTimeZone()};
+interface SharingSwitchProps {
+  profile: UserProfile;
+  planId: PlanId;
+  value: boolean;
+  onChange(value: boolean): void;
+}
+
+/** While it is on, its subtitle previews the post. */
+function SharingSwitch({profile, planId, ...switchProps}: SharingSwitchProps) {
+  const {t} = useTranslation('feed');
+  const formatPostDetails = useFormatPostDetails();
+  const options = {planId, timeZone: useTimeZone()};
   const fast = buildOpenFast('preview', useCurrentMinute(), options);
-  return <MessageFields {...props} day={getFastDay(fast, fast.startAt)} />;
+  // Not 1 for a late start of Lent.
+  const day = getFastDay(fast, fast.startAt);
+  return (
+    <SwitchRow
+      {...switchProps}
+      icon="people"
+      tone="emerald"
+      title={t('sharing.title')}
+      subtitle={
+        switchProps.value
+          ? t('sharing.preview', {
+              displayName: profile.displayName,
+              details: formatPostDetails({...profile, planId, day}),
+            })
+          : t('sharing.offSubtitle')
+      }
+    />
+  );
 }
