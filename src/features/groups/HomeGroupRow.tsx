@@ -10,11 +10,11 @@ import type {Group} from '@contracts/groups';
 import {useLinkedGroupId} from './data/useFastLink';
 import {useGroup, useGroups} from './data/useGroups';
 import {getGroupHref} from './navigation';
-import {partitionGroups} from './schedule';
+import {findHomeGroup} from './schedule';
 import {useGroupSummary} from './useGroupSummary';
 
 /**
- * The group of the open fast, or else the group whose fast is next, or nothing.
+ * The group of the open fast, or else that of `findHomeGroup`, or nothing.
  * It reads no member documents, which would cost up to 200 reads per visit to Home.
  */
 export function HomeGroupRow() {
@@ -37,7 +37,7 @@ function LinkedGroupRow({groupId}: {groupId: string}) {
 function NextGroupRow() {
   const {t} = useTranslation('groups');
   const {documents = []} = useGroups();
-  const [group] = partitionGroups(documents, useToday()).currentGroups;
+  const group = findHomeGroup(documents, useToday());
   return group && <GroupRow group={group} eyebrow={t('fast.yourGroup')} />;
 }
 

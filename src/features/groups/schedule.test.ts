@@ -3,6 +3,7 @@ import {getFastProgress} from '@/features/fasting/progress';
 
 import {
   buildGroupFast,
+  findHomeGroup,
   findStartDateError,
   getLastDate,
   getStartDate,
@@ -78,4 +79,13 @@ test('partitionGroups orders current groups by earliest start and finished ones 
       finishedGroups: [finished, oldest],
     },
   );
+});
+
+test.each([
+  ['an upcoming group over a finished one', ['2027-01-03', '2027-02-01'], 1],
+  ['a group that finished 7 days ago', ['2026-12-28'], 0],
+  ['no group that finished 8 days ago', ['2026-12-27'], -1],
+])('findHomeGroup returns %s', (_description, startDates, expectedIndex) => {
+  const groups = startDates.map(startDate => ({planId: 'daniel-7', startDate}));
+  expect(findHomeGroup(groups, TODAY)).toBe(groups[expectedIndex]);
 });

@@ -11,6 +11,9 @@ import {
 } from '@/lib/dates/localDate';
 import {MAX_START_DAYS_AHEAD, type Group} from '@contracts/groups';
 
+/** How long Home keeps a finished group, for its last note and its next fast. */
+const FINISHED_GROUP_DAY_COUNT = 7;
+
 export type GroupSchedule = Pick<Group, 'planId' | 'startDate'>;
 
 /**
@@ -70,4 +73,16 @@ export function partitionGroups<Item extends GroupSchedule>(
     currentGroups: sortedGroups.filter(group => !isFinished(group)),
     finishedGroups: sortedGroups.filter(isFinished).reverse(),
   };
+}
+
+/** Returns the group whose fast is running or next, or else one that has just finished. */
+export function findHomeGroup<Item extends GroupSchedule>(
+  groups: readonly Item[],
+  today: LocalDate,
+): Item | undefined {
+  const cutoffDate = addLocalDays(today, -FINISHED_GROUP_DAY_COUNT);
+  return (
+    partitionGroups(groups, today).currentGroups[0] ??
+    partitionGroups(groups, cutoffDate).currentGroups.at(-1)
+  );
 }

@@ -6,7 +6,7 @@ export const groups = {
   stage: {
     scheduled_one: 'Starts tomorrow',
     scheduled_other: 'Starts in {{count}} days',
-    active: 'Day {{day}} of {{total}}',
+    active: 'Day\u00a0{{day}}\u00a0of\u00a0{{total}}',
     paused: 'Day of rest',
     completed: 'Finished',
   },
@@ -138,6 +138,7 @@ export const groups = {
     members_other: 'members',
     untilStart: 'until we start',
     ofDays: 'of {{total}}',
+    finished: 'finished',
     rest: 'Rest',
     restLabel: 'on Sundays',
     planSummary: '{{days}} · {{first}} to {{last}}',

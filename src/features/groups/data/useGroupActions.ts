@@ -66,11 +66,12 @@ export function useOutcomeToast() {
 }
 
 /** For an action without a form. `GroupSync` reports its result. */
-export function useEnqueueGroupAction() {
+export function useEnqueueGroupAction(onQueued?: () => void) {
   const queue = useActionQueue();
   return useMutation({
     mutationFn: (action: GroupAction) =>
       queue.enqueue(action, getQueueOptions(action)),
+    onSuccess: () => onQueued?.(),
   }).mutate;
 }
 

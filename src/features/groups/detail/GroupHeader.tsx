@@ -17,7 +17,7 @@ interface GroupHeaderProps {
   onOpenMenu(): void;
 }
 
-/** Returns the countdown or the group's day, or null when there is neither. */
+/** Returns the countdown, the group's day or its finished length. Null for an unknown plan. */
 function useScheduleStat(groupFast: Fast | null, startDate: LocalDate) {
   const {t} = useTranslation('groups');
   const {t: translateFasting} = useTranslation('fasting');
@@ -42,7 +42,10 @@ function useScheduleStat(groupFast: Fast | null, startDate: LocalDate) {
       case 'paused':
         return {value: t('detail.rest'), label: t('detail.restLabel')};
       default:
-        return null;
+        return {
+          value: translateFasting('dayCount', {count: groupFast.durationDays}),
+          label: t('detail.finished'),
+        };
     }
   });
 }

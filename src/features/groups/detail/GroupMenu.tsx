@@ -30,6 +30,7 @@ export function GroupMenu({
   const requestConfirmation = useConfirm();
   const showToast = useToast();
   const enqueueAction = useEnqueueGroupAction();
+  const enqueueExit = useEnqueueGroupAction(returnToGroupList);
   const {id: groupId, name} = group;
   const isLinked = useLinkedGroupId(useOpenFast().data) === groupId;
   const {mutate: unlinkFast} = useUnlinkFast(() =>
@@ -59,8 +60,7 @@ export function GroupMenu({
       confirmLabel: t('confirm.leave.action'),
     });
     if (isConfirmed) {
-      enqueueAction({type: 'deleteMembership', request: {groupId}});
-      returnToGroupList();
+      enqueueExit({type: 'deleteMembership', request: {groupId}});
     }
   }
 
@@ -72,8 +72,7 @@ export function GroupMenu({
       confirmLabel: t('confirm.delete.action'),
     });
     if (isConfirmed) {
-      enqueueAction({type: 'deleteGroup', request: {groupId}});
-      returnToGroupList();
+      enqueueExit({type: 'deleteGroup', request: {groupId}});
     }
   }
 

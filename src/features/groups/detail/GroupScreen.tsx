@@ -2,8 +2,10 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Banner} from '@/components/Banner';
+import {RowGroup} from '@/components/Card';
+import {ListRow} from '@/components/ListRow';
 import {Screen} from '@/components/Screen';
-import {useTimeZone} from '@/services/ClockProvider';
+import {useTimeZone, useToday} from '@/services/ClockProvider';
 import {MAX_MEMBER_COUNT} from '@contracts/groups';
 
 import {ScheduleSheet} from '../forms/ScheduleSheet';
@@ -34,8 +36,13 @@ function GroupContent({group, userId, ...status}: LoadedGroupProps) {
   const groupFast = buildGroupFast(group, useTimeZone());
   const {note} = group;
   const isLeader = userId === group.leaderId;
+  const memberCount = group.memberIds.length;
+  const isAfterFirstDay = useToday() > group.startDate;
+  // Once the fast is under way, a leader comes for the day's reading and the members.
   const isInviteCardFirst =
-    isLeader && group.memberIds.length < MAX_MEMBER_COUNT;
+    isLeader &&
+    memberCount < MAX_MEMBER_COUNT &&
+    (!isAfterFirstDay || memberCount === 1);
   const sheetProps = {group, onClose: () => setSheet(null)};
 
   return (
@@ -81,6 +88,17 @@ function GroupContent({group, userId, ...status}: LoadedGroupProps) {
             title={t('unknownPlan.title')}
             message={t('unknownPlan.message')}
           />
+        )}
+        {isLeader && !note && memberCount > 1 && (
+          <RowGroup>
+            <ListRow
+              icon="megaphone"
+              tone="amber"
+              title={t('menu.note')}
+              subtitle={t('form.noteSubtitle')}
+              onPress={() => setSheet('note')}
+            />
+          </RowGroup>
         )}
         <MemberPreview
           group={group}

@@ -23,7 +23,7 @@ interface MemberPreviewProps {
   isOffline: boolean;
 }
 
-/** The first members, and a row that opens the whole list. */
+/** The first members, and a row that opens the whole list when there are more. */
 export function MemberPreview({
   group,
   userId,
@@ -42,7 +42,7 @@ export function MemberPreview({
       )}
       {members && (
         <RowGroup>
-          {members.length > 1 && (
+          {members.length > PREVIEW_COUNT && (
             <ListRow
               icon="search"
               title={t('members.seeAll', {count: members.length})}

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Icon, IconTile} from '@/components/Icon';
@@ -15,7 +16,8 @@ interface MemberRowProps {
   onManage(member: ListedMember): void;
 }
 
-export function MemberRow({
+// The list renders again on every keystroke of a search.
+export const MemberRow = memo(function MemberRow({
   member,
   userId,
   leaderId,
@@ -48,4 +50,4 @@ export function MemberRow({
       }
     />
   );
-}
+});

@@ -1,0 +1,84 @@
+import {screen} from '@testing-library/react-native';
+
+import {HOUR_MS} from '@contracts/time';
+import {deleteAllPosts, insertPost} from '@test/emulator/posts';
+import {
+  renderMember,
+  renderMemberFast,
+  setOnline,
+  waitForServer,
+} from '@test/feed';
+import {failNextQueueWrite, SAVE_FAILED_TEXT} from '@test/queueFaults';
+import {fillField, pressControl, resumeAfter} from '@test/renderApp';
+
+const MESSAGE_LABEL = 'Message for the feed (optional)';
+
+beforeEach(deleteAllPosts);
+
+async function renderOfflineFeed() {
+  await insertPost({displayName: 'Boaz'});
+  const {services} = await renderMember('/community');
+  await screen.findByText('Boaz');
+  await setOnline(services, false);
+}
+
+async function renderOfflineFast() {
+  const result = await renderMemberFast();
+  await screen.findByText('You’re in the feed');
+  await setOnline(result.services, false);
+  return result;
+}
+
+test('a pray that cannot be queued is not shown as prayed', async () => {
+  await renderOfflineFeed();
+  failNextQueueWrite();
+  await pressControl('Pray for Boaz');
+
+  await screen.findByText(SAVE_FAILED_TEXT);
+  expect(screen.getByRole('button', {name: 'Pray for Boaz'})).toBeEnabled();
+});
+
+test('a report that cannot be queued keeps its reason', async () => {
+  await renderOfflineFeed();
+  await pressControl('Options for Boaz’s post');
+  await pressControl(/^Report this post/);
+  await pressControl('Spam or advertising', 'radio');
+  failNextQueueWrite();
+  await pressControl('Send report');
+
+  await screen.findByText(SAVE_FAILED_TEXT);
+  expect(
+    screen.getByRole('radio', {name: 'Spam or advertising'}),
+  ).toBeChecked();
+});
+
+test('a message that cannot be stored keeps its text', async () => {
+  const {services} = await renderOfflineFast();
+  await pressControl('Add a message');
+  await fillField(MESSAGE_LABEL, 'For rain');
+  services.databaseFiles.failNextWrite();
+  await pressControl('Save');
+
+  await screen.findByText(SAVE_FAILED_TEXT);
+  expect(screen.getByLabelText(MESSAGE_LABEL)).toHaveDisplayValue('For rain');
+});
+
+test('the switch stays on when turning sharing off cannot be stored', async () => {
+  const {services} = await renderOfflineFast();
+  services.databaseFiles.failNextWrite();
+  await pressControl('Share in the feed', 'switch');
+
+  await screen.findByText(SAVE_FAILED_TEXT);
+  expect(screen.getByRole('switch', {name: 'Share in the feed'})).toBeChecked();
+});
+
+test('a withdrawal that cannot be queued is sent after the next resume', async () => {
+  const {services, readPost} = await renderOfflineFast();
+  failNextQueueWrite();
+  await pressControl('Share in the feed', 'switch');
+  await screen.findByText(SAVE_FAILED_TEXT);
+  await setOnline(services, true);
+  await resumeAfter(services, HOUR_MS);
+
+  await waitForServer(async () => expect(await readPost()).toBeUndefined());
+});
