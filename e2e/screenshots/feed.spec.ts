@@ -17,6 +17,7 @@ import {
   visitPath,
 } from '../support/app';
 import {captureScreen} from '../support/capture';
+import {stallFirestoreReads} from './stallFirestoreReads';
 
 test.beforeEach(deleteAllPosts);
 
@@ -77,6 +78,31 @@ test('guest and empty', async ({page}) => {
   await setControls(page, {isOffline: true});
   await page.getByText('You’re offline').waitFor();
   await captureScreen(page, 'feed-offline-empty');
+});
+
+test('loading', async ({page}) => {
+  await openApp(page, '/account');
+  await signIn(page);
+  await stallFirestoreReads(page);
+  await visitPath(page, '/community');
+  await captureScreen(page, 'feed-loading');
+});
+
+test('a page that fails to load', async ({page}) => {
+  await Promise.all(
+    Array.from({length: 20}, (_, index) =>
+      insertPost({displayName: `Member ${index + 1}`, createdAt: index + 1}),
+    ),
+  );
+  await openFeed(page);
+  // Only the query of an older page has a cursor.
+  await stallFirestoreReads(page, 'startAt');
+  await page.getByText('Lydia').hover();
+  await page.mouse.wheel(0, 10_000);
+  const message = page.getByText('Earlier posts could not be loaded.');
+  await message.scrollIntoViewIfNeeded({timeout: 60_000});
+  await page.mouse.wheel(0, 10_000);
+  await captureScreen(page, 'feed-page-error');
 });
 
 test('posts', async ({page}) => {

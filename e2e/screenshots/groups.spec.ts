@@ -9,11 +9,13 @@ import {signIn} from '../support/account';
 import {
   openApp,
   pressControl,
+  setClock,
   setControls,
   test,
   visitPath,
 } from '../support/app';
 import {captureScreen} from '../support/capture';
+import {stallFirestoreReads} from './stallFirestoreReads';
 
 const GROUP_LIST_PATH = '/community?view=groups';
 const NAMES = [
@@ -141,6 +143,30 @@ test('groups: the list, offline and pending', async ({page}) => {
   await captureScreen(page, 'group-offline');
 });
 
+test('groups: loading, and offline without a copy', async ({page}) => {
+  await openAs(page, undefined, '/account', 'Display name');
+  await stallFirestoreReads(page);
+  for (const [name, path] of [
+    ['groups', GROUP_LIST_PATH],
+    ['group', '/group/unsaved'],
+  ]) {
+    await visitPath(page, path);
+    await captureScreen(page, `${name}-loading`);
+    await page.getByText('You’re offline').waitFor();
+    await captureScreen(page, `${name}-offline-empty`);
+  }
+});
+
+test('groups: a finished fast', async ({page}) => {
+  const {group, leader} = await createFullGroup();
+  await openAs(page, leader, `/group/${group.id}`, 'See and search all 200');
+  await setClock(page, `${getDateFromNow(22)}T12:00Z`);
+  await page.getByText('Our last fast').waitFor();
+  await captureScreen(page, 'group-finished');
+  await pressControl(page, 'Set the next fast');
+  await captureScreen(page, 'group-schedule');
+});
+
 test('groups: joining', async ({page}) => {
   await openApp(page, '/join/K7M2QX');
   await captureScreen(page, 'join-guest');
@@ -154,6 +180,8 @@ test('groups: joining', async ({page}) => {
   await pressControl(page, 'Join group');
   await page.getByText('Group not found').waitFor();
   await captureScreen(page, 'join-not-found');
+  await visitPath(page, '/join/K7M');
+  await captureScreen(page, 'join-invalid-link');
   await visitPath(page, '/group/deleted');
   await page.getByText('You’re not in this group').waitFor();
   await captureScreen(page, 'group-gone');
