@@ -1,9 +1,12 @@
 import {createTestDatabase} from '@test/database';
 
-import {TABLE_COLUMNS, TABLE_NAMES, tablesSchema} from './tables';
+import {
+  TABLE_COLUMNS,
+  TABLE_NAMES,
+  tablesSchema,
+  UNEXPORTED_TABLE_NAMES,
+} from './tables';
 
-/** A copy of the server's data. */
-const UNEXPORTED_TABLES = ['serverCache'];
 /** The import computes these. */
 const DERIVED_COLUMNS = ['searchText'];
 
@@ -15,7 +18,7 @@ async function listNames(sql: string) {
 test('the backup covers every table', async () => {
   expect(
     await listNames("SELECT name FROM sqlite_schema WHERE type = 'table'"),
-  ).toEqual([...TABLE_NAMES, ...UNEXPORTED_TABLES].sort());
+  ).toEqual([...TABLE_NAMES, ...UNEXPORTED_TABLE_NAMES].sort());
 });
 
 test.each(TABLE_NAMES)('the backup covers every column of %s', async name => {

@@ -16,32 +16,17 @@ import {articleReadSchema} from '@/features/learn/articleReadRepository';
 import {readingPlanProgressRowSchema} from '@/features/reading-plans/progressRepository';
 import type {SqlReader} from '@/lib/database/types';
 
-/** Date formatting throws on timestamps far beyond this one. */
-const MAX_TIMESTAMP = Date.UTC(9999, 0, 1);
-
-function createTableSchema<Row extends object>(rowSchema: z.ZodType<Row>) {
-  return z.array(
-    rowSchema.refine(
-      row =>
-        Object.values(row).every(
-          value => typeof value !== 'number' || value <= MAX_TIMESTAMP,
-        ),
-      `every number must be <= ${MAX_TIMESTAMP}`,
-    ),
-  );
-}
-
 /** The user's tables. A table follows those that it references. */
 export const tablesSchema = z.object({
-  fasts: createTableSchema(fastRowSchema),
-  checkIns: createTableSchema(checkInRowSchema),
-  journalEntries: createTableSchema(journalEntrySchema),
-  journalDrafts: createTableSchema(journalDraftSchema),
-  chapterReads: createTableSchema(chapterReadRowSchema),
-  highlights: createTableSchema(highlightSchema),
-  bookmarks: createTableSchema(bookmarkSchema),
-  readingPlanProgress: createTableSchema(readingPlanProgressRowSchema),
-  articleReads: createTableSchema(articleReadSchema),
+  fasts: z.array(fastRowSchema),
+  checkIns: z.array(checkInRowSchema),
+  journalEntries: z.array(journalEntrySchema),
+  journalDrafts: z.array(journalDraftSchema),
+  chapterReads: z.array(chapterReadRowSchema),
+  highlights: z.array(highlightSchema),
+  bookmarks: z.array(bookmarkSchema),
+  readingPlanProgress: z.array(readingPlanProgressRowSchema),
+  articleReads: z.array(articleReadSchema),
 });
 
 export type Tables = z.infer<typeof tablesSchema>;
@@ -50,6 +35,9 @@ export type TableRow<Name extends TableName> = Tables[Name][number];
 export type RowCounts = Record<TableName, number>;
 
 export const TABLE_NAMES = tablesSchema.keyof().options;
+
+/** A copy of the server's data, and the search index that triggers derive from the journal. */
+export const UNEXPORTED_TABLE_NAMES = ['serverCache', 'journalWords'];
 
 interface TableColumns<Row> {
   keyColumns: (keyof Row)[];

@@ -1,9 +1,10 @@
-import {buildSearchText} from '@/features/journal/data/entryRepository';
+import {buildSearchText} from '@/features/journal/data/searchIndex';
 import type {SqlValue, SqlWriter} from '@/lib/database/types';
 
 import {
   TABLE_COLUMNS,
   TABLE_NAMES,
+  UNEXPORTED_TABLE_NAMES,
   type TableName,
   type Tables,
 } from './tables';
@@ -57,8 +58,8 @@ export async function upsertTables(
 }
 
 export async function deleteAllRows(transaction: SqlWriter): Promise<void> {
-  // In reverse, no deletion has to cascade.
-  for (const name of [...TABLE_NAMES, 'serverCache'].reverse()) {
+  // In reverse, no deletion has to cascade, and the journal's trigger finds no word to update.
+  for (const name of [...TABLE_NAMES, ...UNEXPORTED_TABLE_NAMES].reverse()) {
     await transaction.run(`DELETE FROM ${name}`);
   }
 }

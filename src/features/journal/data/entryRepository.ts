@@ -1,6 +1,4 @@
 import type {SqlReader, SqlValue, SqlWriter} from '@/lib/database/types';
-import {formatReference} from '@/lib/scripture/passage';
-import {normalizeSearchText} from '@/lib/text/normalize';
 
 import {
   deleteJournalDraft,
@@ -14,6 +12,11 @@ import type {
   JournalEntry,
 } from './entry';
 import {EXISTING_FAST_ID_SQL, parseRow, type StoredRow} from './rows';
+import {
+  buildSearchText,
+  findSearchRange,
+  splitSearchTerms,
+} from './searchIndex';
 
 const ENTRY_COLUMNS =
   'id, type, promptId, fastId, verseRefs, answeredAt, createdAt, updatedAt, title, answerNote, body';
@@ -56,12 +59,21 @@ export async function listJournalEntries(
   if (cursor) {
     addCondition('(createdAt, id) < (?, ?)', cursor.createdAt, cursor.id);
   }
-  const normalizedText = normalizeSearchText(searchText);
-  if (normalizedText !== '') {
+  const terms = splitSearchTerms(searchText);
+  if (terms.length > 0) {
+    const range = await findSearchRange(database, terms);
+    if (!range) {
+      return [];
+    }
+    addCondition(
+      'createdAt BETWEEN ? AND ?',
+      range.minCreatedAt,
+      range.maxCreatedAt,
+    );
     // instr has no wildcards, and one JSON parameter holds any number of terms.
     addCondition(
       'NOT EXISTS (SELECT 1 FROM json_each(?) WHERE instr(searchText, value) = 0)',
-      JSON.stringify(normalizedText.split(' ')),
+      JSON.stringify(terms),
     );
   }
 
@@ -84,24 +96,15 @@ export async function findJournalEntry(
   return row && parseRow(row);
 }
 
-export function buildSearchText(entry: JournalEntry): string {
-  return normalizeSearchText(
-    [
-      entry.title,
-      entry.body,
-      entry.type === 'answered' ? entry.answerNote : '',
-      ...entry.verseRefs.map(formatReference),
-    ].join(' '),
-  );
-}
-
 /** Inserts `entry`, or replaces the entry with its `id`, and derives its `searchText`. */
 export async function upsertJournalEntry(
   transaction: SqlWriter,
   entry: JournalEntry,
 ): Promise<void> {
+  // INSERT OR REPLACE would skip the trigger that removes the old words from journalWords.
+  await transaction.run('DELETE FROM journalEntries WHERE id = ?', [entry.id]);
   await transaction.run(
-    `INSERT OR REPLACE INTO journalEntries (${ENTRY_COLUMNS}, searchText)
+    `INSERT INTO journalEntries (${ENTRY_COLUMNS}, searchText)
      VALUES (?, ?, ?, ${EXISTING_FAST_ID_SQL}, ?, ?, ?, ?, ?, ?, ?, ?)`,
     [
       entry.id,
