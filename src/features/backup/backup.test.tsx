@@ -214,6 +214,12 @@ describe('import', () => {
       undefined,
       /Journal entry 1 .* “type”/,
     ],
+    [
+      'in epoch seconds',
+      NEW_ENTRY_JSON.replace(/(At":\d{10})000/g, '$1'),
+      undefined,
+      /Journal entry 1 .* “createdAt” time in seconds/,
+    ],
     ['oversized', NEW_ENTRY_JSON, 100_000_001, /over 100 MB/],
   ])(
     'names the cause for a file that is %s',

@@ -90,6 +90,8 @@ export const backup = {
       'This export is from a newer version of Horeb. Update the app, then try again.',
     invalidRecord:
       '{{record}} {{number, number}} in this export is not valid. Try another copy, or export again.',
+    timestampUnit:
+      '{{record}} {{number, number}} in this export has its “{{field}}” time in seconds or another unit, not in milliseconds, so its date would be wrong. Use the original file, or export again.',
     invalidField:
       '{{record}} {{number, number}} in this export has a missing or invalid “{{field}}”. Try another copy, or export again.',
   },

@@ -63,12 +63,32 @@ test('names the table, index and field of an invalid record', () => {
   });
 });
 
-test('refuses a timestamp that no date can hold', () => {
+test.each([
+  ['seconds', START_AT / 1000],
+  ['microseconds', START_AT * 1000],
+])('refuses a timestamp in %s', (_unit, at) => {
   const text = createBackupJson({
-    journalEntries: [createJournalEntry({createdAt: 9e15})],
+    checkIns: [createCheckIn({fastId: FAST.id, at})],
   });
 
-  expect(getProblem(text)).toMatchObject({reason: 'invalidRecord'});
+  expect(getProblem(text)).toEqual({
+    reason: 'timestampUnit',
+    table: 'checkIns',
+    index: 0,
+    field: 'at',
+  });
+});
+
+test('accepts a duration that equals a timestamp in seconds', () => {
+  const fast = {...FAST, fastingMs: START_AT / 1000};
+
+  expect(getProblem(createBackupJson({fasts: [fast]}))).toBeNull();
+});
+
+test('accepts a timestamp from a clock that was reset to the epoch', () => {
+  const entry = createJournalEntry({createdAt: 60_000});
+
+  expect(getProblem(createBackupJson({journalEntries: [entry]}))).toBeNull();
 });
 
 test('keeps a replacement character that the user typed', () => {

@@ -2,7 +2,8 @@ import {z} from 'zod';
 
 import type {UserProfile} from '@contracts/profile';
 
-import {removePrivateText, tablesSchema, type TableName} from './tables';
+import {removePrivateText, tablesSchema} from './tables';
+import {findTimestampProblem, type RecordProblem} from './timestamps';
 
 const FORMAT = 'horeb-backup';
 const VERSION = 1;
@@ -43,12 +44,7 @@ export type FileProblem =
         | 'encoding'
         | 'newerVersion';
     }
-  | {
-      reason: 'invalidRecord';
-      table: TableName;
-      index: number;
-      field: string | null;
-    };
+  | RecordProblem;
 
 export class BackupFileError extends Error {
   constructor(readonly problem: FileProblem) {
@@ -111,5 +107,7 @@ export function parseBackup(text: string): Backup {
   const result = backupSchema.safeParse(value);
   if (!result.success)
     throw new BackupFileError(getSchemaProblem(result.error));
+  const timestampProblem = findTimestampProblem(result.data.tables);
+  if (timestampProblem) throw new BackupFileError(timestampProblem);
   return result.data;
 }

@@ -12,20 +12,26 @@ export function ImportErrorBanner({error}: {error: Error}) {
   const {t} = useTranslation('backup');
   const problem: FileProblem =
     error instanceof BackupFileError ? error.problem : {reason: 'unreadable'};
-  const message =
-    problem.reason === 'invalidRecord'
-      ? t(problem.field ? 'problems.invalidField' : 'problems.invalidRecord', {
-          record: t(`records.${problem.table}`),
-          number: problem.index + 1,
-          field: problem.field ?? '',
-        })
-      : t(`problems.${problem.reason}`, {limit: MAX_FILE_MEGABYTES});
+
+  function formatProblem() {
+    if (!('table' in problem)) {
+      return t(`problems.${problem.reason}`, {limit: MAX_FILE_MEGABYTES});
+    }
+    const {reason, table, index, field} = problem;
+    const key = reason === 'invalidRecord' && field ? 'invalidField' : reason;
+    return t(`problems.${key}`, {
+      record: t(`records.${table}`),
+      number: index + 1,
+      field: field ?? '',
+    });
+  }
+
   return (
     <Banner
       icon="alert-circle"
       tone="rose"
       title={t('problems.title')}
-      message={message}
+      message={formatProblem()}
     />
   );
 }

@@ -34,8 +34,8 @@ export function AnswerSheet({entry, onClose}: AnswerSheetProps) {
     date: z
       .string()
       .refine(date => date <= today, t('answer.futureDate'))
-      // Stored timestamps are never negative.
-      .refine(date => date > '1970-01-01', t('answer.oldDate')),
+      // An import would take a timestamp in 1970 for epoch seconds.
+      .refine(date => date >= '1971-01-01', t('answer.oldDate')),
     answerNote: answerNoteSchema,
   });
   const {control, handleSubmit, formState} = useForm({
