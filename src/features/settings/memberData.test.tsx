@@ -1,10 +1,10 @@
-import {act, screen, waitFor} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
-import {getPostId} from '@contracts/identifiers';
 import {HOUR_MS} from '@contracts/time';
 import {createAccount} from '@test/emulator/accounts';
 import {readDocument} from '@test/emulator/adminFirestore';
-import {createTestServices} from '@test/fakes/createTestServices';
+import {createGroup} from '@test/emulator/groups';
+import {listPosts, renderMember, setOnline, waitForServer} from '@test/feed';
 import {createFast, insertFasts} from '@test/fixtures/fasts';
 import {pressControl, restartApp} from '@test/renderApp';
 import {renderSignedIn} from '@test/signIn';
@@ -40,28 +40,52 @@ test('a wipe keeps the member signed in', async () => {
   expect(await screen.findByText(account.email)).toBeOnTheScreen();
 });
 
-test('a wipe while offline withdraws the post after a restart', async () => {
-  const account = await createAccount();
-  const now = Date.now();
-  const fast = createFast({
-    startAt: now - HOUR_MS,
-    userId: account.userId,
-    isShared: true,
-  });
-  const readPost = () =>
-    readDocument(`feedPosts/${getPostId(account.userId, fast.id)}`);
-  const {services} = await renderSignedIn({
-    url: '/settings/data',
-    account,
-    services: createTestServices({now}),
-    seed: transaction => insertFasts(transaction, [fast]),
-  });
-  await waitFor(async () => expect(await readPost()).toBeDefined());
-  act(() => services.network.setOnline(false));
+describe('a wipe during a fast that is shared and linked to a group', () => {
+  async function renderPublishedFast() {
+    const account = await createAccount();
+    const {userId} = account;
+    const {id: groupId} = await createGroup(account);
+    const fast = createFast({
+      startAt: Date.now() - HOUR_MS,
+      userId,
+      groupId,
+      isShared: true,
+    });
+    const {services} = await renderMember('/settings/data', {
+      account,
+      seed: transaction => insertFasts(transaction, [fast]),
+    });
 
-  await wipeData();
-  await restartApp(services);
-  act(() => services.network.setOnline(true));
+    function waitForPublishedCount(expectedCount: number) {
+      return waitForServer(async () => {
+        const member = await readDocument(
+          `groups/${groupId}/members/${userId}`,
+        );
+        expect(member.fastingIntervals).toHaveLength(expectedCount);
+        expect(await listPosts(userId)).toHaveLength(expectedCount);
+      });
+    }
 
-  await waitFor(async () => expect(await readPost()).toBeUndefined());
+    await waitForPublishedCount(1);
+    return {services, waitForPublishedCount};
+  }
+
+  test('withdraws the post and the link', async () => {
+    const {waitForPublishedCount} = await renderPublishedFast();
+
+    await wipeData();
+
+    await waitForPublishedCount(0);
+  });
+
+  test('while offline withdraws them after a restart', async () => {
+    const {services, waitForPublishedCount} = await renderPublishedFast();
+    await setOnline(services, false);
+
+    await wipeData();
+    await restartApp(services);
+    await setOnline(services, true);
+
+    await waitForPublishedCount(0);
+  });
 });

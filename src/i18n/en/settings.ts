@@ -68,7 +68,8 @@ export const settings = {
     guest: {
       title: 'Without an account',
       paragraphs: [
-        'Horeb goes online only to list and download Bibles, study material and audio. These requests carry no name or account. Like any website, the server sees your IP address and which file was asked for.',
+        'Horeb goes online only for Bibles, study material and audio. It asks for the latest list when you open Downloads or Worship, and fetches what you download or play. Near the end of a hymn, it also downloads the one that plays next.',
+        'These requests carry no name or account, even when you are signed in. Like any website, the server sees your IP address and which file was asked for.',
       ],
     },
     account: {
@@ -96,7 +97,8 @@ export const settings = {
     control: {
       title: 'Taking or deleting your data',
       paragraphs: [
-        'In Settings, Your data exports what is on this phone, with your profile, or erases it.',
+        'In Settings, Your data exports what is on this phone, with your profile, or erases it. Erasing also takes your fast out of the feed and your group, once you are online.',
+        'Signing out takes your fast out of the feed and your group, and clears this phone’s copy of them. If you are offline, the post goes within a day, and your group sees the fast until its planned end. Your account stays, and so do the journal and fasts on this phone.',
         'Delete account removes your sign-in, profile, posts, prayers, reports and memberships from the server. A marker with your account’s ID is kept for a day to finish the job. What is on your phone stays until you erase it.',
       ],
     },
