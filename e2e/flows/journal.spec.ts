@@ -43,3 +43,19 @@ test('scrolling loads entries beyond the first page', async ({page}) => {
     });
   }).toPass();
 });
+
+test('the list empties and refills without an error', async ({page}) => {
+  await openApp(page, '/journal');
+  await seedAndVisit(page, '/journal', transaction =>
+    insertJournalEntries(transaction, generateJournalEntries(1)),
+  );
+  await pressControl(page, /^Entry 1/);
+  await pressControl(page, 'Delete entry');
+  await page.getByText('A quiet place to write').waitFor();
+  await pressControl(page, 'Undo');
+  await page.getByText('Entry 1', {exact: true}).waitFor();
+  await page.getByLabel('Search your journal').fill('zebra');
+  await pressControl(page, 'Show all entries');
+
+  await expect(page.getByText('Entry 1', {exact: true})).toBeVisible();
+});

@@ -11,6 +11,7 @@ export const journal = {
   fastDay: '{{plan}}, day {{day}}',
   today: 'Today',
   yesterday: 'Yesterday',
+  restoreFailed: 'That could not be restored.',
   newEntry: 'New entry',
   typeLabel: 'Kind of entry',
   list: {
@@ -91,7 +92,7 @@ export const journal = {
     date: 'Answered on',
     note: 'What happened? (optional)',
     futureDate: 'Choose today or an earlier day.',
-    oldDate: 'Choose a day after January 1, 1970.',
+    oldDate: 'Choose a day after 1970.',
   },
   editor: {
     titleField: 'Title',

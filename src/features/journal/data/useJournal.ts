@@ -13,6 +13,7 @@ import {
 } from '@/services/storage';
 
 import {listJournalDrafts} from './draftRepository';
+import type {JournalDraft, JournalEntry} from './entry';
 import {
   listJournalEntries,
   restoreEntryRecords,
@@ -22,6 +23,18 @@ import {
 } from './entryRepository';
 
 export const PAGE_SIZE = 30;
+
+interface JournalPage {
+  drafts: JournalDraft[];
+  entries: JournalEntry[];
+}
+
+function mergePages({pages}: {pages: JournalPage[]}): JournalPage {
+  return {
+    drafts: pages.flatMap(page => page.drafts),
+    entries: pages.flatMap(page => page.entries),
+  };
+}
 
 /**
  * `data` holds the entries of every loaded page, and the drafts if `filter` is empty. One query
@@ -42,10 +55,7 @@ export function useJournalPages(filter: EntryFilter) {
     }),
     initialPageParam: null,
     getNextPageParam: lastPage => lastPage.entries[PAGE_SIZE - 1],
-    select: ({pages}) => ({
-      drafts: pages.flatMap(page => page.drafts),
-      entries: pages.flatMap(page => page.entries),
-    }),
+    select: mergePages,
     placeholderData: keepPreviousData,
   });
 }
@@ -69,14 +79,33 @@ export function useUndoableDelete(
   deleteRecords: (transaction: SqlWriter) => Promise<EntryRecords>,
   message: string,
 ): () => void {
-  const {t} = useTranslation();
+  const {t} = useTranslation(['common', 'journal']);
   const showToast = useToast();
-  const restoration = useDatabaseMutation(restoreEntryRecords);
-  return useDatabaseMutation(deleteRecords, {
-    onSuccess: records =>
+  const restoration = useDatabaseMutation(restoreEntryRecords, {
+    // `records` is the only copy of the text, so a failure must offer it again.
+    onError: (_error, records): void =>
       showToast({
-        message,
-        action: {label: t('undo'), onPress: () => restoration.mutate(records)},
+        message: t('journal:restoreFailed'),
+        isError: true,
+        action: {
+          label: t('tryAgain'),
+          onPress: () => restoration.mutate(records),
+        },
       }),
+    meta: {isErrorHandled: () => true},
+  });
+  return useDatabaseMutation(deleteRecords, {
+    onSuccess: records => {
+      // The second tap of a double tap deletes nothing, and must not replace the first one's Undo.
+      if (records.entry || records.draft) {
+        showToast({
+          message,
+          action: {
+            label: t('undo'),
+            onPress: () => restoration.mutate(records),
+          },
+        });
+      }
+    },
   }).mutate;
 }

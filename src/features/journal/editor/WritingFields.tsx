@@ -1,5 +1,6 @@
 import {useController, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {TextInput} from 'react-native';
 
 import {FieldError} from '@/components/FieldError';
 import {Column} from '@/components/Layout';
@@ -12,6 +13,7 @@ import {countCodePoints} from '@contracts/text';
 
 import {MAX_BODY_LENGTH, MAX_TITLE_LENGTH} from '../data/entry';
 import {TEXT_REQUIRED, type EditorControl} from './editorForm';
+import {useVisibleCaret} from './useVisibleCaret';
 
 const COUNTER_THRESHOLD = 0.9;
 
@@ -44,11 +46,11 @@ interface WritingFieldsProps {
   isAutoFocused: boolean;
 }
 
-/** The body fills the space above the keyboard and scrolls itself, so the platform keeps the caret in view. */
+/** The body fills the space above the keyboard and scrolls itself. */
 export function WritingFields({control, isAutoFocused}: WritingFieldsProps) {
   const {t} = useTranslation('journal');
   const styles = useStyles();
-  const {Input, sharedProps} = useFieldInput();
+  const {sharedProps} = useFieldInput();
   const type = useWatch({control, name: 'type'});
   const {field: title} = useController({
     control,
@@ -59,14 +61,17 @@ export function WritingFields({control, isAutoFocused}: WritingFieldsProps) {
     control,
     name: 'body',
   });
+  const caretProps = useVisibleCaret(body.value);
   return (
     <>
-      <Input
+      <TextInput
         {...sharedProps}
         aria-label={t('editor.titleField')}
         placeholder={t('editor.titleField')}
         maxFontSizeMultiplier={1.4}
-        enterKeyHint="done"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => caretProps.ref.current?.focus()}
         autoComplete="off"
         value={title.value}
         onChangeText={title.onChange}
@@ -75,8 +80,9 @@ export function WritingFields({control, isAutoFocused}: WritingFieldsProps) {
       <Column style={styles.column}>
         <LengthNotice text={title.value} maxLength={MAX_TITLE_LENGTH} />
       </Column>
-      <Input
+      <TextInput
         {...sharedProps}
+        {...caretProps}
         aria-label={t('editor.bodyField')}
         placeholder={t(`editor.placeholders.${type}`)}
         multiline

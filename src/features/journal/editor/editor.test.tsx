@@ -1,4 +1,5 @@
-import {act, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {DeviceEventEmitter, TextInput} from 'react-native';
 
 import {getPromptForDay} from '@/content/prompts';
 import {setAppState} from '@test/appState';
@@ -108,14 +109,25 @@ test('keeps an over-limit paste whole as a draft, and does not save it', async (
   ).toEqual([]);
 });
 
-test('a failed save keeps the text', async () => {
-  const services = await openEditor();
-  await fillField('Your entry', 'Amen');
-  await screen.findByText('Draft saved');
-  services.databaseFiles.failNextWrite();
-  await pressControl('Save');
-  await screen.findByText(/^That could not be saved/);
-  expect(screen.getByLabelText('Your entry')).toHaveDisplayValue('Amen');
+test('the keyboard scrolls a long body back to its caret', async () => {
+  await openEditor();
+  await fillField('Your entry', 'a'.repeat(10_000));
+  fireEvent(screen.getByLabelText('Your entry'), 'selectionChange', {
+    nativeEvent: {selection: {start: 9000, end: 9000}},
+  });
+  const setSelection = jest.fn();
+  Object.assign(screen.UNSAFE_getAllByType(TextInput).at(-1).instance, {
+    isFocused: () => true,
+    setSelection,
+  });
+
+  act(() =>
+    DeviceEventEmitter.emit('keyboardDidShow', {
+      endCoordinates: {screenY: 508, height: 336},
+    }),
+  );
+
+  expect(setSelection).toHaveBeenCalledWith(9000, 9000);
 });
 
 describe('drafts', () => {

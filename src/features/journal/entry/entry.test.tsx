@@ -1,17 +1,20 @@
-import {screen} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {createTestServices} from '@test/fakes/createTestServices';
 import {createJournalEntry, insertJournalEntries} from '@test/fixtures/journal';
 import {fillField, pressControl, renderApp} from '@test/renderApp';
 
+import {listJournalEntries} from '../data/entryRepository';
+
 async function openEntry(overrides = {}) {
-  await renderApp({
+  const services = await renderApp({
     url: '/journal',
     services: createTestServices({now: Date.parse('2027-01-10T15:00Z')}),
     seed: transaction =>
       insertJournalEntries(transaction, [createJournalEntry(overrides)]),
   });
   await pressControl(/^For a quiet heart/);
+  return services;
 }
 
 test('deleting can be undone', async () => {
@@ -20,6 +23,22 @@ test('deleting can be undone', async () => {
   await screen.findByText('A quiet place to write');
   await pressControl('Undo');
   expect(await screen.findByText('For a quiet heart')).toBeOnTheScreen();
+});
+
+test('deleting with a double tap can be undone', async () => {
+  const services = await openEntry();
+  const button = await screen.findByRole('button', {name: 'Delete entry'});
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+  await screen.findByText('Entry deleted');
+  await pressControl('Undo');
+  await waitFor(async () =>
+    expect(
+      await listJournalEntries(services.databaseFiles.userConnection),
+    ).toHaveLength(1),
+  );
 });
 
 test('an answer can have an earlier date', async () => {

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDebounce} from 'use-debounce';
 
@@ -27,11 +27,29 @@ const NO_FILTER: Required<EntryFilter> = {
 };
 const SEARCH_DEBOUNCE_MS = 150;
 
+function JournalItem({item, searchText}: {item: ListItem; searchText: string}) {
+  const currentYear = useToday().slice(0, 4);
+  switch (item.kind) {
+    case 'draft':
+      return <DraftCard draft={item.draft} />;
+    case 'entry':
+      return <EntryCard entry={item.entry} searchText={searchText} />;
+    case 'month':
+      return (
+        <SectionLabel>
+          {formatLocalDate(
+            item.monthStart,
+            item.monthStart.startsWith(currentYear) ? 'month' : 'monthYear',
+          )}
+        </SectionLabel>
+      );
+  }
+}
+
 export function JournalScreen() {
   const {t} = useTranslation('journal');
   const {isLocked} = useJournalLock();
   const timeZone = useTimeZone();
-  const currentYear = useToday().slice(0, 4);
   const [inputFilter, setInputFilter] = useState(NO_FILTER);
   const [searchText] = useDebounce(
     inputFilter.searchText.trim(),
@@ -39,13 +57,25 @@ export function JournalScreen() {
   );
   const filter = {...inputFilter, searchText};
   const query = useJournalPages(filter);
+  const {data} = query;
+
+  // Stable `items` and `renderItem` keep a keystroke in the search field from rendering the cards.
+  const items = useMemo(
+    () => (data ? buildListItems(data.drafts, data.entries, timeZone) : []),
+    [data, timeZone],
+  );
+  const renderItem = useCallback(
+    ({item}: {item: ListItem}) => (
+      <JournalItem item={item} searchText={searchText} />
+    ),
+    [searchText],
+  );
 
   if (isLocked) {
     return <LockedScreen isTab />;
   }
 
   const {
-    data,
     hasNextPage,
     isFetching,
     isFetchNextPageError,
@@ -55,27 +85,8 @@ export function JournalScreen() {
   const isFiltered = [inputFilter.searchText, ...Object.values(filter)].some(
     Boolean,
   );
-  const items = data ? buildListItems(data.drafts, data.entries, timeZone) : [];
   const isJournalEmpty =
     data?.entries.length === 0 && !isFiltered && !isPlaceholderData;
-
-  function renderItem({item}: {item: ListItem}) {
-    switch (item.kind) {
-      case 'draft':
-        return <DraftCard draft={item.draft} />;
-      case 'entry':
-        return <EntryCard entry={item.entry} searchText={searchText} />;
-      case 'month':
-        return (
-          <SectionLabel>
-            {formatLocalDate(
-              item.monthStart,
-              item.monthStart.startsWith(currentYear) ? 'month' : 'monthYear',
-            )}
-          </SectionLabel>
-        );
-    }
-  }
 
   return (
     <ListScreen
