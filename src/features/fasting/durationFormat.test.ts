@@ -12,6 +12,8 @@ it.each([
 
 it.each([
   [109.5 * HOUR_MS, '4 d 13 h'],
+  [48 * HOUR_MS, '2 d'],
+  [3 * HOUR_MS, '3 h'],
   [90 * MINUTE_MS, '1 h 30 min'],
   [MINUTE_MS, '1 min'],
   [MINUTE_MS - 1, '< 1 min'],

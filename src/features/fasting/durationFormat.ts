@@ -13,7 +13,7 @@ export function formatClock(durationMs: number): string {
     .join(':');
 }
 
-/** Returns the two largest units, such as "4 d 13 h". */
+/** Returns the two largest units, such as "4 d 13 h", without a second unit of 0. */
 export function formatDuration(
   durationMs: number,
   t: TFunction<'fasting'>,
@@ -21,8 +21,15 @@ export function formatDuration(
   const days = Math.floor(durationMs / DAY_MS);
   const hours = Math.floor((durationMs % DAY_MS) / HOUR_MS);
   const minutes = Math.floor((durationMs % HOUR_MS) / MINUTE_MS);
-  if (days > 0) return t('duration.daysHours', {days, hours});
-  if (hours > 0) return t('duration.hoursMinutes', {hours, minutes});
+  if (days > 0) {
+    return t(hours > 0 ? 'duration.daysHours' : 'duration.days', {days, hours});
+  }
+  if (hours > 0) {
+    return t(minutes > 0 ? 'duration.hoursMinutes' : 'duration.hours', {
+      hours,
+      minutes,
+    });
+  }
   return minutes > 0
     ? t('duration.minutes', {minutes})
     : t('duration.underMinute');

@@ -26,6 +26,8 @@ export const fasting = {
   planAndDay: '{{plan}} · Day {{day}} of {{total}}',
   privateHint: 'Only you see this.',
   duration: {
+    days: '{{days}} d',
+    hours: '{{hours}} h',
     daysHours: '{{days}} d {{hours}} h',
     hoursMinutes: '{{hours}} h {{minutes}} min',
     minutes: '{{minutes}} min',
@@ -93,7 +95,7 @@ export const fasting = {
   },
   safety: {
     summary:
-      'Ask a clinician first if you are under 18, underweight, pregnant, nursing or ill, or have had an eating disorder.',
+      'Ask a clinician before fasting from food if you have diabetes or another illness, are pregnant, nursing, under 18 or underweight, or have had an eating disorder.',
     readMore: 'Read about fasting safely',
     title: 'Before you begin',
     subtitle: 'Please seek medical advice first.',
@@ -161,7 +163,7 @@ export const fasting = {
     resting: 'Sunday rest',
     starts: 'Starts {{time}}',
     ends: 'Ends {{time}}',
-    resumes: '{{day}} resumes {{time}}',
+    resumes: '{{day}}\nResumes {{time}}',
     openTimer: 'Open the timer',
     viewFast: 'View fast',
     completed: 'Fast complete',

@@ -9,6 +9,7 @@ import {Banner} from '@/components/Banner';
 import {Button} from '@/components/Button';
 import {FieldError} from '@/components/FieldError';
 import {Sheet} from '@/components/Sheet';
+import {ThemedText} from '@/components/ThemedText';
 import type {FastPlan} from '@/content/plans/types';
 import {defineSetting} from '@/lib/settings/setting';
 import {
@@ -94,10 +95,17 @@ export function StartSheet(props: StartSheetProps) {
       intention: '',
     },
   });
-  const [startChoice, customStartAt, intention, nonFoodSubject] = useWatch({
-    control,
-    name: ['startChoice', 'customStartAt', 'intention', 'nonFoodSubject'],
-  });
+  const [startChoice, customStartAt, intention, isNonFood, nonFoodSubject] =
+    useWatch({
+      control,
+      name: [
+        'startChoice',
+        'customStartAt',
+        'intention',
+        'isNonFood',
+        'nonFoodSubject',
+      ],
+    });
 
   const {errors} = useFormState({control});
 
@@ -115,11 +123,12 @@ export function StartSheet(props: StartSheetProps) {
   // On a small phone, the field with the error can be scrolled out of view.
   const hasError = !!refusalReason || Object.keys(errors).length > 0;
 
+  const needsNotice =
+    requiresSafetyNotice(plan) &&
+    !isNonFood &&
+    !acknowledgedPlanIds.includes(plan.id);
+
   function submitOptions(options: StartFormOutput) {
-    const needsNotice =
-      requiresSafetyNotice(plan) &&
-      options.nonFoodSubject === null &&
-      !acknowledgedPlanIds.includes(plan.id);
     if (needsNotice) {
       setUnacknowledgedOptions(options);
     } else {
@@ -172,6 +181,12 @@ export function StartSheet(props: StartSheetProps) {
           />
         )}
         <StartOptionFields plan={plan} control={control}>
+          {!isNonFood && !needsNotice && (
+            // The plan screen has this line below the fold, and a start from a group skips that screen.
+            <ThemedText variant="caption" color="textTertiary">
+              {t('safety.summary')}
+            </ThemedText>
+          )}
           <PreviousFastCard planId={plan.id} />
         </StartOptionFields>
         {extension?.renderFields(plan)}

@@ -140,6 +140,13 @@ it('starts the new plan after the current fast is ended from the prompt', async 
   expect(await screen.findByText('Day 1 of 3')).toBeVisible();
 });
 
+it('warns about diabetes in the start sheet of a plan without the safety notice', async () => {
+  await openStartSheet('first-fast');
+  await screen.findByRole('button', {name: 'Start fast'});
+
+  expect(screen.getByText(/if you have diabetes/)).toBeVisible();
+});
+
 describe('the safety notice', () => {
   it.each(['water-3', 'esther-3', 'daniel-21', 'wilderness-40'])(
     'holds back the start of %s',

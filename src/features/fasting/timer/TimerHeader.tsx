@@ -1,6 +1,7 @@
 import {router} from 'expo-router';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 
 import {IconButton} from '@/components/Button';
 import {Column, Row} from '@/components/Layout';
@@ -9,6 +10,7 @@ import {ScreenHeader} from '@/components/ScreenHeader';
 import {ThemedText} from '@/components/ThemedText';
 import {getPlan} from '@/content/plans/catalog';
 import {useFormatTimestamp} from '@/services/ClockProvider';
+import {useTheme} from '@/styles/useTheme';
 
 import {useFastStage} from '../data/useFasts';
 import type {Fast} from '../types';
@@ -16,6 +18,7 @@ import {FastRing} from './FastRing';
 
 export function TimerHeader({fast}: {fast: Fast}) {
   const {t} = useTranslation('fasting');
+  const {colors} = useTheme();
   const {phase} = useFastStage(fast);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const {title} = getPlan(fast.planId);
@@ -36,11 +39,12 @@ export function TimerHeader({fast}: {fast: Fast}) {
       <Column align="center">
         <FastRing fast={fast} variant="large" />
       </Column>
-      <Row gap="md" align="flex-start">
+      <Row gap="xs" align="stretch">
         <TimeLabel
           label={t(phase === 'scheduled' ? 'timer.starts' : 'timer.started')}
           timestamp={fast.startAt}
         />
+        <View style={{width: 1, backgroundColor: colors.headerControl}} />
         <TimeLabel label={t('timer.ends')} timestamp={fast.plannedEndAt} />
       </Row>
       {isMenuOpen && (
