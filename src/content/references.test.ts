@@ -13,6 +13,7 @@ import {READING_PLANS} from './readingPlans';
 
 const REFERENCES_BY_SOURCE = {
   'plan basis': FAST_PLANS.map(plan => plan.scriptureBasis),
+  'plan card': FAST_PLANS.map(plan => plan.cardReference),
   'plan reading': FAST_PLANS.flatMap(plan => plan.days.map(day => day.reading)),
   'plan benefit': FAST_PLANS.flatMap(plan =>
     plan.benefits.map(benefit => benefit.reference),

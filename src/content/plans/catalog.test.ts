@@ -24,6 +24,7 @@ function findDuplicates(values: string[]) {
 function getReferences(plan: FastPlan) {
   return [
     plan.scriptureBasis,
+    plan.cardReference,
     ...plan.benefits.map(benefit => benefit.reference),
     ...plan.days.map(day => day.reading),
   ];

@@ -10,6 +10,7 @@ export const DANIEL_21_PLAN: FastPlan = {
   level: 'intermediate',
   type: 'daniel',
   scriptureBasis: 'Dan.10.2-Dan.10.3',
+  cardReference: 'Lam.3.25-Lam.3.26',
   rules: [
     'Talk with a clinician before you begin.',
     'Eat vegetables, fruit, beans, whole grains, nuts and seeds.',

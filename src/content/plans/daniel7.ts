@@ -10,6 +10,7 @@ export const DANIEL_7_PLAN: FastPlan = {
   level: 'beginner',
   type: 'daniel',
   scriptureBasis: 'Dan.1.8-Dan.1.16',
+  cardReference: 'Dan.9.3',
   rules: [
     'Eat vegetables and other plain foods that grow from seed: fruit, beans, whole grains and nuts.',
     'Set aside meat, fish, eggs, dairy, sweets and alcohol.',

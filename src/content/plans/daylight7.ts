@@ -10,6 +10,7 @@ export const DAYLIGHT_7_PLAN: FastPlan = {
   level: 'intermediate',
   type: 'partial',
   scriptureBasis: 'Isa.58.6-Isa.58.9',
+  cardReference: 'Mic.6.8',
   rules: [
     'Eat an early breakfast, then set aside food until about six in the evening.',
     'Drink water throughout the day.',

@@ -10,6 +10,7 @@ export const ESTHER_3_PLAN: FastPlan = {
   level: 'advanced',
   type: 'esther',
   scriptureBasis: 'Esth.4.16',
+  cardReference: 'Heb.4.16',
   rules: [
     'Talk with a clinician before you begin, and keep taking any prescribed medicine as they direct.',
     'Set aside food for three days. Unlike Esther 4:16, keep drinking water, day and night.',

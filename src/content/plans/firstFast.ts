@@ -10,6 +10,7 @@ export const FIRST_FAST_PLAN: FastPlan = {
   level: 'beginner',
   type: 'partial',
   scriptureBasis: 'Matt.6.16-Matt.6.18',
+  cardReference: 'Matt.6.33',
   rules: [
     'Choose one meal to set aside each day, and eat your other meals as usual.',
     'Use that mealtime for the day’s reading and prayer.',

@@ -16,6 +16,7 @@ export const LENT_PLAN: FastPlan = {
   level: 'intermediate',
   type: 'partial',
   scriptureBasis: 'Luke.9.22-Luke.9.24',
+  cardReference: 'Ps.51.10',
   rules: [
     'Choose one food or drink you enjoy, such as meat, sweets or alcohol, and set it aside from Monday to Saturday.',
     'On Ash Wednesday and on Fridays, also give one meal to prayer. If your church has its own custom, follow that.',

@@ -10,6 +10,7 @@ export const PSALMS_21_PLAN: FastPlan = {
   level: 'beginner',
   type: 'partial',
   scriptureBasis: 'Ps.63.1-Ps.63.5',
+  cardReference: 'Ps.19.14',
   rules: [
     'Eat your usual meals, and set aside snacks, sweets and alcohol.',
     'Drink water throughout the day.',

@@ -33,6 +33,8 @@ export interface FastPlan {
   type: FastType;
   /** OSIS reference of the passage that the plan rests on. */
   scriptureBasis: string;
+  /** The OSIS passage on the shareable card. It must read well without its context. */
+  cardReference: string;
   rules: string[];
   /** `reference` is an OSIS reference. */
   benefits: {text: string; reference: string}[];

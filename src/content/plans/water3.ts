@@ -10,6 +10,7 @@ export const WATER_3_PLAN: FastPlan = {
   level: 'intermediate',
   type: 'water',
   scriptureBasis: 'Joel.2.12-Joel.2.13',
+  cardReference: 'Matt.5.6',
   rules: [
     'Talk with a clinician before you begin, and keep taking any prescribed medicine as they direct.',
     'Set aside food for three days, and drink water whenever you are thirsty.',

@@ -12,6 +12,7 @@ export const WILDERNESS_40_PLAN: FastPlan = {
   level: 'advanced',
   type: 'partial',
   scriptureBasis: 'Matt.4.1-Matt.4.11',
+  cardReference: 'Matt.4.4',
   rules: [
     'Talk with a clinician before you begin.',
     'Set aside one meal each day, and spend that time in the reading and prayer.',

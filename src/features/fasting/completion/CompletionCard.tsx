@@ -30,7 +30,6 @@ export function CompletionCard({fast}: {fast: Fast}) {
     onError: () => showToast({message: t('card.shareFailed'), isError: true}),
   });
   const plan = getPlan(fast.planId);
-  const reference = plan.benefits[0]?.reference ?? plan.scriptureBasis;
   return (
     <Column gap="md">
       {/* The corners are clipped outside the captured view, so the image has no transparent pixels. */}
@@ -51,7 +50,7 @@ export function CompletionCard({fast}: {fast: Fast}) {
               </ThemedText>
             </Column>
             <Scripture
-              reference={reference}
+              reference={plan.cardReference}
               variant="quote"
               color="onHeader"
               isCentered

@@ -1,5 +1,4 @@
 import {Redirect, router, useLocalSearchParams} from 'expo-router';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Button} from '@/components/Button';
@@ -23,10 +22,9 @@ import {getArticleHref} from '../hrefs';
 import {LabeledCard} from '../LabeledCard';
 import {isWaterOnly} from '../planRules';
 import {getDaysDone, getFastProgress} from '../progress';
-import {ReflectionGate} from '../ReflectionGateContext';
 import type {Fast} from '../types';
 import {CompletionCard} from './CompletionCard';
-import {ReflectionSheet} from './ReflectionSheet';
+import {ReflectionCard} from './ReflectionCard';
 
 export function CompletionScreen() {
   const {t} = useTranslation('fasting');
@@ -44,7 +42,6 @@ export function CompletionScreen() {
 function Completion({fast}: {fast: Fast}) {
   const {t} = useTranslation(['fasting', 'common']);
   const {isOpen} = useFastStage(fast);
-  const [isReflecting, setIsReflecting] = useState(false);
   if (isOpen) return <Redirect href="/fast" />;
   return (
     <Screen
@@ -63,29 +60,7 @@ function Completion({fast}: {fast: Fast}) {
           />
         </LabeledCard>
       )}
-      <LabeledCard label={t('reflection.title')} tone="amber">
-        {fast.reflection ? (
-          <ReflectionGate>
-            <ThemedText variant="prose">{fast.reflection}</ThemedText>
-            <Button
-              label={t('reflection.edit')}
-              variant="tinted"
-              icon="create-outline"
-              onPress={() => setIsReflecting(true)}
-            />
-          </ReflectionGate>
-        ) : (
-          <>
-            <ThemedText variant="quote">{t('reflection.question')}</ThemedText>
-            <Button
-              label={t('reflection.write')}
-              variant="tinted"
-              icon="create-outline"
-              onPress={() => setIsReflecting(true)}
-            />
-          </>
-        )}
-      </LabeledCard>
+      <ReflectionCard fast={fast} />
       <RowGroup>
         <ListRow
           icon="time"
@@ -105,9 +80,6 @@ function Completion({fast}: {fast: Fast}) {
         <Section title={t('card.title')}>
           <CompletionCard fast={fast} />
         </Section>
-      )}
-      {isReflecting && (
-        <ReflectionSheet fast={fast} onClose={() => setIsReflecting(false)} />
       )}
     </Screen>
   );

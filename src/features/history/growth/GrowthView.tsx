@@ -1,11 +1,11 @@
 import {router} from 'expo-router';
 import {useTranslation} from 'react-i18next';
 
+import {Banner} from '@/components/Banner';
 import {EmptyContent} from '@/components/EmptyContent';
 import {QueryContent} from '@/components/QueryContent';
 import {Screen} from '@/components/Screen';
 import {Section} from '@/components/Section';
-import {ThemedText} from '@/components/ThemedText';
 
 import type {Overview} from '../data/overview';
 import {useOverview} from '../data/useHistory';
@@ -64,9 +64,7 @@ function OverviewInsights({
       />
       {answeredPrayers && <AnsweredPrayersCard {...answeredPrayers} />}
       {!isComplete && (
-        <ThemedText variant="bodySmall" color="textSecondary">
-          {t('overview.more')}
-        </ThemedText>
+        <Banner icon="leaf" tone="emerald" message={t('overview.more')} />
       )}
     </Section>
   );

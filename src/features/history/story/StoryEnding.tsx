@@ -1,14 +1,9 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {Button} from '@/components/Button';
-import {Card} from '@/components/Card';
 import {Column} from '@/components/Layout';
 import {Section} from '@/components/Section';
-import {ThemedText} from '@/components/ThemedText';
 import {CompletionCard} from '@/features/fasting/completion/CompletionCard';
-import {ReflectionSheet} from '@/features/fasting/completion/ReflectionSheet';
-import type {Fast} from '@/features/fasting/types';
+import {ReflectionCard} from '@/features/fasting/completion/ReflectionCard';
 import {EntryCard} from '@/features/journal/list/EntryCard';
 import {JournalLockGate} from '@/features/journal/lock/JournalLockGate';
 import {SPACING} from '@/styles/tokens';
@@ -30,45 +25,12 @@ export function StoryEnding({fast, entries}: FastStory) {
           </JournalLockGate>
         </Section>
       )}
-      {fast.endedAt !== null && (
-        <Section title={t('fasting:reflection.title')}>
-          <JournalLockGate>
-            <ReflectionCard fast={fast} />
-          </JournalLockGate>
-        </Section>
-      )}
+      {fast.endedAt !== null && <ReflectionCard fast={fast} />}
       {fast.status === 'completed' && (
         <Section title={t('fasting:card.title')}>
           <CompletionCard fast={fast} />
         </Section>
       )}
     </Column>
-  );
-}
-
-function ReflectionCard({fast}: {fast: Fast}) {
-  const {t} = useTranslation('fasting');
-  const [isEditing, setIsEditing] = useState(false);
-  const hasReflection = fast.reflection !== '';
-  return (
-    <Card style={{gap: SPACING.md}}>
-      {hasReflection ? (
-        <ThemedText variant="prose">{fast.reflection}</ThemedText>
-      ) : (
-        <ThemedText variant="bodySmall" color="textSecondary">
-          {t('reflection.question')}
-        </ThemedText>
-      )}
-      <Button
-        label={t(hasReflection ? 'reflection.edit' : 'reflection.write')}
-        icon="create-outline"
-        variant="tinted"
-        isCompact
-        onPress={() => setIsEditing(true)}
-      />
-      {isEditing && (
-        <ReflectionSheet fast={fast} onClose={() => setIsEditing(false)} />
-      )}
-    </Card>
   );
 }

@@ -9,7 +9,13 @@ import {
   insertFasts,
 } from '@test/fixtures/fasts';
 import {createJournalEntry, insertJournalEntries} from '@test/fixtures/journal';
-import {renderApp, storeSetting} from '@test/renderApp';
+import {
+  fillField,
+  pressControl,
+  renderApp,
+  resumeAfter,
+  storeSetting,
+} from '@test/renderApp';
 
 const FAST = createCompletedFast({
   startAt: Date.parse('2027-01-04T06:00-05:00'),
@@ -90,6 +96,19 @@ it('hides journal text and the reflection while the journal is locked', async ()
   expect(await screen.findAllByText('Your journal is locked')).toHaveLength(3);
   expect(screen.queryByText('Work for my brother')).toBeNull();
   expect(screen.queryByText(FAST.reflection)).toBeNull();
+});
+
+it('keeps a typed reflection when the journal locks in the background', async () => {
+  await storeSetting(JOURNAL_LOCK_SETTING, true);
+  const services = await renderStory({fast: {...FAST, reflection: ''}});
+  await pressControl('Write a reflection');
+  await pressControl(/^Your journal is locked/);
+  await fillField(/^What will you carry/, 'Patience');
+
+  await resumeAfter(services, HOUR_MS);
+  await pressControl(/^Your journal is locked/);
+
+  expect(await screen.findByDisplayValue('Patience')).toBeOnTheScreen();
 });
 
 it('offers the share card of a completed fast', async () => {
