@@ -46,6 +46,16 @@ describe('completion', () => {
     );
   });
 
+  it('returns to Home, not to an empty timer', async () => {
+    const services = await renderScheduled('/');
+    await pressControl('Open the timer');
+    await screen.findByRole('button', {name: 'End fast'});
+    await resumeAfter(services, 7 * DAY_MS);
+    await pressControl('Done');
+
+    expect(await screen.findByText('Fast complete')).toBeVisible();
+  });
+
   it('stays when the clock moves back', async () => {
     const services = await renderWithFasts('/', [elapsedFast]);
     await pressControl('Done');

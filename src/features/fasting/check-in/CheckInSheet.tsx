@@ -1,4 +1,5 @@
 import {zodResolver} from '@hookform/resolvers/zod';
+import {randomUUID} from 'expo-crypto';
 import {useState} from 'react';
 import {useController, useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -38,6 +39,8 @@ export function CheckInSheet({fast, onClose, onUnwell}: CheckInSheetProps) {
   const {t} = useTranslation('fasting');
   const {currentDay} = useFastStage(fast);
   const [answer, setAnswer] = useState<CheckInAnswer | null>(null);
+  // One id per sheet, so that a double tap stores one check-in.
+  const [id] = useState(() => randomUUID());
   const {control, handleSubmit} = useForm({
     resolver: zodResolver(checkInFormSchema),
     defaultValues: {note: ''},
@@ -49,8 +52,9 @@ export function CheckInSheet({fast, onClose, onUnwell}: CheckInSheetProps) {
   const note = useWatch({control, name: 'note'});
   const {mutate: saveCheckIn, isPending} = useDatabaseMutation(
     async (transaction, values: z.infer<typeof checkInFormSchema>, now) => {
-      const earlierCheckIns = await listCheckIns(transaction, fast.id);
-      await addCheckIn(transaction, {fastId: fast.id, ...values}, now);
+      await addCheckIn(transaction, {id, fastId: fast.id, ...values}, now);
+      const checkIns = await listCheckIns(transaction, fast.id);
+      const earlierCheckIns = checkIns.filter(checkIn => checkIn.id !== id);
       return getCheckInAnswer(fast, values.mood, earlierCheckIns);
     },
     {

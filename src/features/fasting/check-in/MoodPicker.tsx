@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 
 import {playSelectionHaptic} from '@/components/haptics';
 import {Icon} from '@/components/Icon';
@@ -12,6 +12,8 @@ import {useTheme} from '@/styles/useTheme';
 import {MOOD_APPEARANCE} from '../appearance';
 import {MOODS, type Mood} from '../types';
 
+const NARROW_WINDOW_WIDTH = 375;
+
 interface MoodPickerProps {
   value: Mood | undefined;
   onChange(mood: Mood): void;
@@ -20,6 +22,9 @@ interface MoodPickerProps {
 export function MoodPicker({value, onChange}: MoodPickerProps) {
   const {t} = useTranslation('fasting');
   const {colors} = useTheme();
+  const {width} = useWindowDimensions();
+  // Evens out the tiles' widths within one row, while large text can still widen and wrap them.
+  const labelMinWidth = width < NARROW_WINDOW_WIDTH ? 43 : 54;
   return (
     <Row
       role="radiogroup"
@@ -51,7 +56,7 @@ export function MoodPicker({value, onChange}: MoodPickerProps) {
             <ThemedText
               variant="footnote"
               isCentered
-              style={styles.label}
+              style={{minWidth: labelMinWidth}}
               color={isSelected ? 'text' : 'textSecondary'}>
               {t(`moods.${mood}`)}
             </ThemedText>
@@ -64,8 +69,6 @@ export function MoodPicker({value, onChange}: MoodPickerProps) {
 
 const styles = StyleSheet.create({
   group: {gap: SPACING.xs},
-  // Evens out the tiles' widths, while large text can still widen and wrap them.
-  label: {minWidth: 54},
   option: {
     flexGrow: 1,
     alignItems: 'center',

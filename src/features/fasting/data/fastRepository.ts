@@ -198,16 +198,21 @@ export async function updateFast(
   return storeFast(transaction, {...fast, ...changes}, now);
 }
 
+type CheckInInput = Pick<CheckIn, 'fastId' | 'mood' | 'note'> & {
+  /** A repeated `id` updates that check-in. */
+  id?: string;
+};
+
 /** A fast that ended while the user was typing takes the check-in at its end. */
 export async function addCheckIn(
   transaction: SqlWriter,
-  {fastId, mood, note}: Pick<CheckIn, 'fastId' | 'mood' | 'note'>,
+  {id = randomUUID(), fastId, mood, note}: CheckInInput,
   now: number,
 ): Promise<CheckIn> {
   const fast = await requireFast(transaction, fastId);
   if (now < fast.startAt) throw new FastRefusal('notStarted');
   const at = Math.min(now, fast.endedAt ?? fast.plannedEndAt);
-  const checkIn = {id: randomUUID(), fastId, at, mood, note, updatedAt: now};
+  const checkIn = {id, fastId, at, mood, note, updatedAt: now};
   await saveCheckIn(transaction, checkIn);
   // The new `updatedAt` tells observers of the fast, such as the feed, to refresh.
   await storeFast(transaction, fast, now);

@@ -1,12 +1,12 @@
-import {router, useLocalSearchParams} from 'expo-router';
-import {useState, type ReactNode} from 'react';
+import {router, useIsFocused, useLocalSearchParams} from 'expo-router';
+import {useEffect, useEffectEvent, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Button} from '@/components/Button';
 import {EmptyContent} from '@/components/EmptyContent';
 import {QueryContent} from '@/components/QueryContent';
 import {Screen} from '@/components/Screen';
-import {ScreenHeader} from '@/components/ScreenHeader';
+import {navigateBack, ScreenHeader} from '@/components/ScreenHeader';
 
 import {useFastStage, useLatestFast} from '../data/useFasts';
 import {getCompletionHref} from '../hrefs';
@@ -32,13 +32,27 @@ export function FastScreen({renderExtras}: FastScreenProps) {
   );
 }
 
+/** Skips the empty timer when the user returns from the screen on which the fast ended. */
+function useNavigateBackOnFocus(isEnabled: boolean): void {
+  const isFocused = useIsFocused();
+  const handleFocus = useEffectEvent(() => {
+    if (isEnabled) navigateBack();
+  });
+  useEffect(() => {
+    if (isFocused) handleFocus();
+  }, [isFocused]);
+}
+
 function LatestFast({fast, renderExtras}: FastScreenProps & {fast: Fast}) {
   const {phase, isOpen} = useFastStage(fast);
+  const [wasOpenOnMount] = useState(isOpen);
   const [sheet, setSheet] = useState<FastSheetName | null>(null);
   // The check-in reminder links to `/fast?sheet=checkIn`.
   const params = useLocalSearchParams<{sheet?: string}>();
   const isCheckInLinked =
-    params.sheet === 'checkIn' && isOpen && phase !== 'scheduled';
+    params.sheet === 'checkIn' && wasOpenOnMount && phase !== 'scheduled';
+  const visibleSheet = isCheckInLinked ? 'checkIn' : sheet;
+  useNavigateBackOnFocus(wasOpenOnMount && !isOpen && visibleSheet === null);
 
   function changeSheet(nextSheet: FastSheetName | null) {
     if (isCheckInLinked) router.setParams({sheet: undefined});
@@ -62,7 +76,7 @@ function LatestFast({fast, renderExtras}: FastScreenProps & {fast: Fast}) {
       )}
       <FastSheets
         fast={fast}
-        sheet={isCheckInLinked ? 'checkIn' : sheet}
+        sheet={visibleSheet}
         onSheetChange={changeSheet}
         onEnded={({id}) => router.replace(getCompletionHref(id))}
       />
