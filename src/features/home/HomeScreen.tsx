@@ -8,7 +8,11 @@ import {ScreenHeader} from '@/components/ScreenHeader';
 import {DailyVerseCard} from '@/features/bible/daily-verse/DailyVerseCard';
 import {StreakPill} from '@/features/bible/habit/StreakPill';
 import {FastHero} from '@/features/fasting/home/FastHero';
-import {FastHomeCards} from '@/features/fasting/home/FastHomeCards';
+import {LentOffer} from '@/features/fasting/home/LentOffer';
+import {
+  OpenFastBanner,
+  OpenFastReading,
+} from '@/features/fasting/home/OpenFastCards';
 import {HomeGroupRow} from '@/features/groups/HomeGroupRow';
 import {DailyPromptRow} from '@/features/journal/DailyPromptRow';
 import {ReadingPlanRow} from '@/features/reading-plans/ReadingPlanRow';
@@ -54,9 +58,11 @@ export function HomeScreen() {
           <FastHero />
         </ScreenHeader>
       }>
-      <FastHomeCards />
-      <HomeGroupRow />
+      <OpenFastBanner />
       <DailyVerseCard />
+      <OpenFastReading />
+      <LentOffer />
+      <HomeGroupRow />
       <ReadingPlanRow />
       <RowGroup>
         <DailyPromptRow />

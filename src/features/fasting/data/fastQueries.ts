@@ -31,6 +31,17 @@ export function findLastEndedFast(database: SqlReader) {
   );
 }
 
+/** Returns the open fast, or else the one that ended last. One statement, because Home's hero waits for it. */
+export function findLatestFast(database: SqlReader) {
+  return findFirstFast(
+    database,
+    `WHERE id = coalesce(
+       (SELECT id FROM fasts WHERE status = 'active'),
+       (SELECT id FROM fasts WHERE endedAt IS NOT NULL ORDER BY endedAt DESC LIMIT 1)
+     )`,
+  );
+}
+
 /** Returns the latest ended fast of the plan that has an intention or a reflection. */
 export function findLastAnnotatedFast(database: SqlReader, planId: PlanId) {
   return findFirstFast(

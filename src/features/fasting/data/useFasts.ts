@@ -5,7 +5,7 @@ import {getFastProgress} from '../progress';
 import type {Fast} from '../types';
 import {
   findFast,
-  findLastEndedFast,
+  findLatestFast,
   findOpenFast,
   listCheckIns,
 } from './fastQueries';
@@ -17,11 +17,7 @@ export function useOpenFast() {
 
 /** `data` is the open fast, or else the one that ended last, or null. */
 export function useLatestFast() {
-  return useDatabaseQuery(
-    ['latestFast'],
-    async database =>
-      (await findOpenFast(database)) ?? findLastEndedFast(database),
-  );
+  return useDatabaseQuery(['latestFast'], findLatestFast);
 }
 
 export function useFast(id: string) {

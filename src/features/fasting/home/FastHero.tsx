@@ -1,19 +1,17 @@
+import {useQueryClient} from '@tanstack/react-query';
 import {router} from 'expo-router';
 import {useState, type PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 
 import {Button} from '@/components/Button';
 import {Icon} from '@/components/Icon';
 import {Column, Row} from '@/components/Layout';
 import {ProgressRing} from '@/components/ProgressRing';
-import {Skeleton} from '@/components/Skeleton';
 import {ThemedText} from '@/components/ThemedText';
 import {Touchable} from '@/components/Touchable';
 import {getPlan} from '@/content/plans/catalog';
 import {useClockValue, useFormatTimestamp} from '@/services/ClockProvider';
-import {RADIUS} from '@/styles/tokens';
-import {useTheme} from '@/styles/useTheme';
 import {DAY_MS} from '@contracts/time';
 
 import {useFastStage, useLatestFast} from '../data/useFasts';
@@ -22,14 +20,15 @@ import {getDaysDone} from '../progress';
 import {FastRing, RING_SIZES} from '../timer/FastRing';
 import {FastSheets, type FastSheetName} from '../timer/FastSheets';
 import type {Fast} from '../types';
+import {HeroSkeleton} from './HeroSkeleton';
 
 const JUST_COMPLETED_MS = 2 * DAY_MS;
 
 /** The children of Home's header. */
 export function FastHero() {
   const {t} = useTranslation(['fasting', 'common']);
-  const {colors} = useTheme();
-  const {data: fast, isError, refetch} = useLatestFast();
+  const queryClient = useQueryClient();
+  const {data: fast, isError} = useLatestFast();
   if (fast) return <LatestFastHero fast={fast} />;
   if (fast === null) return <InvitationHero />;
   if (isError) {
@@ -40,18 +39,18 @@ export function FastHero() {
         <Button
           label={t('common:tryAgain')}
           variant="onHeader"
-          onPress={() => refetch()}
+          // Home's other cards have no retry button of their own.
+          onPress={() =>
+            queryClient.refetchQueries({
+              type: 'active',
+              predicate: query => query.state.status === 'error',
+            })
+          }
         />
       </HeroMessage>
     );
   }
-  return (
-    <Skeleton>
-      <View
-        style={[styles.skeleton, {backgroundColor: colors.headerControl}]}
-      />
-    </Skeleton>
-  );
+  return <HeroSkeleton />;
 }
 
 function LatestFastHero({fast}: {fast: Fast}) {
@@ -244,7 +243,6 @@ function HeroTitles({eyebrow, title, detail, hasChevron}: HeroTitlesProps) {
 }
 
 const styles = StyleSheet.create({
-  skeleton: {height: RING_SIZES.compact, borderRadius: RADIUS.card},
   message: {minHeight: RING_SIZES.compact},
   // On a narrow phone, the summary wraps below the ring.
   summary: {flexGrow: 1, flexBasis: 140},
