@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {Button} from '@/components/Button';
 import {useBackButton} from '@/components/Overlay';
-import {useServices} from '@/services/ServicesContext';
+import {useRequestPushPermission} from '@/features/fasting/notifications/usePushPermission';
 
 import {IntroCards} from './IntroCards';
 import {OnboardingFrame} from './OnboardingFrame';
@@ -15,16 +15,15 @@ export function OnboardingScreen({
   onFinish(choice: 'guest' | 'signIn'): void;
 }) {
   const {t} = useTranslation('onboarding');
-  const {pushService} = useServices();
+  const {mutate: requestPermission} = useRequestPushPermission();
   const [step, setStep] = useState<'intro' | 'reminders' | 'welcome'>('intro');
   useBackButton(
     () => setStep(step === 'welcome' ? 'reminders' : 'intro'),
     step !== 'intro',
   );
 
-  async function requestReminders() {
-    await pushService.permission({shouldRequest: true});
-    setStep('welcome');
+  function requestReminders() {
+    requestPermission(undefined, {onSettled: () => setStep('welcome')});
   }
 
   if (step === 'intro') {

@@ -28,6 +28,18 @@ test('requests notification permission when the user turns on reminders', async 
   expect(services.pushService.promptCount).toBe(1);
 });
 
+test('continues when the permission request fails', async () => {
+  const {pushService} = await renderApp({isFirstLaunch: true});
+  jest
+    .spyOn(pushService, 'permission')
+    .mockRejectedValueOnce(new Error('unavailable'));
+
+  await pressControl('Skip');
+  await pressControl('Turn on reminders');
+
+  expect(await screen.findByText('Welcome to Horeb')).toBeVisible();
+});
+
 test('does not show again after a restart', async () => {
   const services = await renderApp({isFirstLaunch: true});
   await finishOnboarding('Continue as guest');
