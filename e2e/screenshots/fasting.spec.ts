@@ -48,6 +48,7 @@ async function openWithFasts(
 
 test('plans', async ({page}) => {
   await openWithFasts(page, '/', []);
+  await page.getByRole('button', {name: 'Start a fast'}).waitFor();
   await captureScreen(page, 'fasting/home-no-fast');
   await pressControl(page, 'Start a fast');
   await captureScreen(page, 'fasting/plans');
@@ -76,6 +77,8 @@ test('start sheet with every field', async ({page}) => {
   });
   await openWithFasts(page, '/plan/daniel-7', [previousFast]);
   await pressControl(page, 'Start');
+  await page.getByText('Wisdom about the move').waitFor();
+  await captureScreen(page, 'fasting/start-again');
   await pressControl(page, 'Pick a time', 'radio');
   await pressControl(page, 'Daily eating window', 'switch');
   await page.getByLabel('Start date').fill('2027-03-01');

@@ -1,3 +1,7 @@
+import {DAY_MS} from '@contracts/time';
+import {createCompletedFast, insertFasts} from '@test/fixtures/fasts';
+import {createJournalEntry, insertJournalEntries} from '@test/fixtures/journal';
+
 import {
   openApp,
   pressControl,
@@ -6,6 +10,7 @@ import {
   visitPath,
 } from '../support/app';
 import {captureScreen} from '../support/capture';
+import {seedAndVisit} from '../support/journal';
 
 const NOW = '2027-01-24T15:00:00Z';
 
@@ -69,6 +74,36 @@ test('story of a fast', async ({page}) => {
   await pressControl(page, 'Close');
   await pressControl(page, 'Delete fast');
   await captureScreen(page, 'history/delete');
+});
+
+test('story with an answered prayer, open and locked', async ({page}) => {
+  const fast = createCompletedFast({
+    startAt: Date.parse(NOW) - 20 * DAY_MS,
+    intention: 'Work for my brother',
+    reflection: 'I asked less and listened more.',
+  });
+  const prayer = createJournalEntry({
+    fastId: fast.id,
+    type: 'answered',
+    title: 'The interview on Thursday',
+    body: 'Give him peace, and the right words.',
+    createdAt: fast.startAt + DAY_MS,
+    answeredAt: fast.startAt + 12 * DAY_MS,
+  });
+  await openApp(page, '/history', {now: NOW});
+  await seedAndVisit(page, `/history/${fast.id}`, async transaction => {
+    await insertFasts(transaction, [fast]);
+    await insertJournalEntries(transaction, [prayer]);
+  });
+  await page.getByText('Prayers since answered').waitFor();
+  await captureScreen(page, 'history/story-answered', {fullHeight: 1700});
+
+  await page.evaluate(() =>
+    localStorage.setItem('device:isJournalLockEnabled', 'true'),
+  );
+  await visitPath(page, `/history/${fast.id}`);
+  await page.getByText('Your journal is locked').first().waitFor();
+  await captureScreen(page, 'history/story-locked', {fullHeight: 1700});
 });
 
 test('history of an open fast', async ({page}) => {

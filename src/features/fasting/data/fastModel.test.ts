@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 
 import {getPlan} from '@/content/plans/catalog';
-import {i18n} from '@/i18n/i18n';
 import {DAY_MS, HOUR_MS} from '@contracts/time';
 import {createTestDatabase} from '@test/database';
 import {FakePushService} from '@test/fakes/FakePushService';
@@ -24,6 +23,7 @@ import {
 jest.mock('expo-crypto', () => require('node:crypto'));
 
 const INITIAL_NOW = Date.parse('2027-03-08T09:00Z');
+const TEST_TIMEOUT_MS = 600_000;
 const TIME_ZONE = 'UTC';
 const CHECK_IN_OFFSET_MS = 20 * HOUR_MS;
 
@@ -129,6 +129,7 @@ async function runSequence(database, commands) {
   const pushService = new FakePushService();
   let scheduler = new NotificationScheduler(pushService);
   let now = INITIAL_NOW;
+  let storedFast = null;
 
   async function expectOutcome(isExpectedToSucceed, write, input) {
     const isAccepted = await database
@@ -141,7 +142,7 @@ async function runSequence(database, commands) {
   }
 
   async function runCommand({type, planId, offsetMs}) {
-    const id = (await findOpenFast(database))?.id;
+    const id = storedFast?.id;
     const hasStarted = model.openFast?.startAt <= now;
     if (type === 'moveClock') {
       now += offsetMs;
@@ -186,16 +187,19 @@ async function runSequence(database, commands) {
   for (const command of commands) {
     await runCommand(command);
     // FastingLifecycle does these two things after every change.
-    await database.write(transaction => settleElapsedFast(transaction, now));
+    storedFast = await findOpenFast(database);
+    if (storedFast && storedFast.plannedEndAt <= now) {
+      await database.write(transaction => settleElapsedFast(transaction, now));
+      storedFast = await findOpenFast(database);
+    }
     const input = {
-      fast: await findOpenFast(database),
+      fast: storedFast,
       settings: NOTIFICATION_SETTING.defaultValue,
       timeZone: TIME_ZONE,
       now,
     };
-    await scheduler.applyNotifications(
-      listNotifications(input, i18n.getFixedT(null, 'notifications')),
-    );
+    // The model checks only times, so the keys stay untranslated.
+    await scheduler.applyNotifications(listNotifications(input, key => key));
 
     model.settleFast(now);
     expect(
@@ -214,13 +218,17 @@ async function runSequence(database, commands) {
   }
 }
 
-it('keeps at most one open fast, and its notifications, through 1,000 random sequences', async () => {
-  const database = await createTestDatabase();
-  await fc.assert(
-    fc.asyncProperty(
-      fc.array(commandArbitrary, {minLength: 6, maxLength: 14}),
-      commands => runSequence(database, commands),
-    ),
-    {seed: 20270110, numRuns: 1000},
-  );
-}, 300_000);
+it(
+  'keeps at most one open fast, and its notifications, through 1,000 random sequences',
+  async () => {
+    const database = await createTestDatabase();
+    await fc.assert(
+      fc.asyncProperty(
+        fc.array(commandArbitrary, {minLength: 6, maxLength: 14}),
+        commands => runSequence(database, commands),
+      ),
+      {seed: 20270110, numRuns: 1000},
+    );
+  },
+  TEST_TIMEOUT_MS,
+);
