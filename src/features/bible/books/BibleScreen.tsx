@@ -92,7 +92,11 @@ function Shortcuts() {
   return (
     <Row gap="sm" align="stretch" isWrapping>
       <Shortcut
-        label={dayCount ? t('home.streak', {dayCount}) : t('home.streakTitle')}
+        label={
+          dayCount === undefined
+            ? t('home.streakTitle')
+            : t('home.streak', {dayCount})
+        }
         icon="flame"
         tone="amber"
         href="/streak"
