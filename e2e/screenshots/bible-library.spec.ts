@@ -46,8 +46,18 @@ test('downloads offline', async ({page}) => {
   await captureScreen(page, 'downloads-offline');
 });
 
+test('downloads loading and failure', async ({page}) => {
+  await openApp(page, '/downloads', {controls: {catalogMode: 'readsFail'}});
+  await page.getByRole('button', {name: 'Try again'}).waitFor();
+  await captureScreen(page, 'downloads-error');
+  await setControls(page, {catalogMode: 'readsHang'});
+  await pressControl(page, 'Try again');
+  await captureScreen(page, 'downloads-loading');
+});
+
 test('search results', async ({page}) => {
   await openApp(page, '/bible-search');
+  await page.getByText('Try a search').waitFor();
   await captureScreen(page, 'search-start');
   await search(page, 'fasting prayer');
   await page.getByText(/^\d+ verses$/).waitFor();
@@ -83,6 +93,7 @@ test('translation picker', async ({page}) => {
 
 test('streak', async ({page}) => {
   await openApp(page, '/streak', {now: NOW});
+  await page.getByText('Today is a good day to begin').waitFor();
   await captureScreen(page, 'streak-empty');
   await runSql(
     page,
@@ -119,6 +130,7 @@ test('home cards', async ({page}) => {
 
 test('reading plan list', async ({page}) => {
   await openApp(page, '/reading-plans');
+  await page.getByText('Choose a plan', {exact: true}).waitFor();
   await captureScreen(page, 'reading-plans');
   await seedPlan(page, 'whole-bible', 124);
   await seedPlan(page, 'mark', 14);
@@ -127,8 +139,20 @@ test('reading plan list', async ({page}) => {
   await captureScreen(page, 'reading-plans-started', {fullHeight: 1300});
 });
 
+test('reading plans loading and failure', async ({page}) => {
+  await openApp(page, '/bible');
+  await setControls(page, {databaseMode: 'readsFail'});
+  await pressControl(page, 'Reading plans');
+  await page.getByText('This could not be loaded').waitFor();
+  await captureScreen(page, 'reading-plans-error');
+  await setControls(page, {databaseMode: 'readsHang'});
+  await pressControl(page, 'Try again');
+  await captureScreen(page, 'reading-plans-loading');
+});
+
 test('reading plan detail', async ({page}) => {
   await openApp(page, '/reading-plans/fasting-in-the-bible');
+  await page.getByText('Day 1 of 7').waitFor();
   await captureScreen(page, 'reading-plan');
   await seedPlan(page, 'whole-bible', 121);
   await seedPlan(page, 'mark', 14);
@@ -136,6 +160,7 @@ test('reading plan detail', async ({page}) => {
   await page.getByText('Day 122 of 365').waitFor();
   await captureScreen(page, 'reading-plan-year');
   await visitPath(page, '/reading-plans/mark');
+  await page.getByText('You finished this plan').waitFor();
   await captureScreen(page, 'reading-plan-finished');
   await pressControl(page, 'Plan options');
   await captureScreen(page, 'reading-plan-menu');

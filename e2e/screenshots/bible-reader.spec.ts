@@ -53,6 +53,7 @@ test('books and chapters', async ({page}) => {
     ),
   );
   await visitPath(page, '/bible');
+  await page.getByText(/^In the beginning was the Word/).waitFor();
   await captureScreen(page, 'bible/home');
   await page.getByLabel('Go to a book or passage').fill('John 22');
   await captureScreen(page, 'bible/jump-error');
@@ -71,6 +72,7 @@ test('books and chapters', async ({page}) => {
 
 test('selection and saved verses', async ({page}) => {
   await openApp(page, '/bible/bookmarks');
+  await page.getByText('No bookmarks yet').waitFor();
   await captureScreen(page, 'bible/bookmarks-empty');
   await visitPath(page, '/bible/read/Matt.6?verse=16');
   await selectVerse(page, 17);
@@ -89,6 +91,7 @@ test('selection and saved verses', async ({page}) => {
   await page.getByText('Bookmark saved').waitFor();
   await captureScreen(page, 'bible/bookmarked');
   await visitPath(page, '/bible/bookmarks');
+  await page.getByText(/^so that you are not seen/).waitFor();
   await captureScreen(page, 'bible/bookmarks');
   await pressControl(page, 'Highlights', 'tab');
   await captureScreen(page, 'bible/highlights');
@@ -127,4 +130,39 @@ test('other translations', async ({page}) => {
   await pressControl(page, /^Download \(/);
   await getVerse(page, 16).waitFor();
   await captureScreen(page, 'bible/reader-reina-valera');
+});
+
+test('collapsed verses', async ({page}) => {
+  await openApp(page, '/passage/Ps.119.170');
+  await expect(getVerse(page, 170)).toBeInViewport();
+  await page.mouse.move(200, 400);
+  await page.mouse.wheel(0, -5000);
+  await captureScreen(page, 'bible/reader-collapsed');
+  await pressControl(page, 'Show verses 1–162');
+  await getVerse(page, 1).waitFor({state: 'attached'});
+  await expect(getVerse(page, 164)).toBeInViewport();
+  await captureScreen(page, 'bible/reader-expanded');
+});
+
+test('reader loading and failure', async ({page}) => {
+  await openApp(page, '/passage/Ps.23');
+  await getVerse(page, 1).waitFor();
+  await setControls(page, {databaseMode: 'readsFail'});
+  await pressControl(page, 'Go to Psalm 24');
+  await page.getByText('This could not be loaded').waitFor();
+  await captureScreen(page, 'bible/reader-error');
+  await setControls(page, {databaseMode: 'readsHang'});
+  await pressControl(page, 'Try again');
+  await captureScreen(page, 'bible/reader-loading');
+});
+
+test('saved verses loading and failure', async ({page}) => {
+  await openApp(page, '/bible');
+  await setControls(page, {databaseMode: 'readsFail'});
+  await pressControl(page, 'Saved verses');
+  await page.getByText('This could not be loaded').waitFor();
+  await captureScreen(page, 'bible/bookmarks-error');
+  await setControls(page, {databaseMode: 'readsHang'});
+  await pressControl(page, 'Try again');
+  await captureScreen(page, 'bible/bookmarks-loading');
 });

@@ -14,6 +14,15 @@ test('worship list', async ({page}) => {
   await captureScreen(page, 'worship-list-empty');
 });
 
+test('worship list loading and failure', async ({page}) => {
+  await openApp(page, '/worship', {controls: {catalogMode: 'readsFail'}});
+  await page.getByRole('button', {name: 'Try again'}).waitFor();
+  await captureScreen(page, 'worship-list-error');
+  await setControls(page, {catalogMode: 'readsHang'});
+  await pressControl(page, 'Try again');
+  await captureScreen(page, 'worship-list-loading');
+});
+
 test('worship downloads', async ({page}) => {
   await openApp(page, '/worship');
   await pressControl(page, 'Download Beginning a Fast');
