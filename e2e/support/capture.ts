@@ -1,10 +1,13 @@
 import AxeBuilder from '@axe-core/playwright';
 import {expect, type Page} from '@playwright/test';
 
+import {listSmallTouchTargets} from './touchTargets';
+
 const PHONE_VIEWPORT = {width: 390, height: 844};
 export const SMALL_VIEWPORT = {width: 320, height: 640};
 /** Covers a layout pass and the sheet's resize after a change of scheme or viewport. */
 const SETTLE_MS = 350;
+const MIN_TOUCH_TARGET_SIZE = 44;
 
 /**
  * A browser has no system font scale, so this applies 2.0 to each text, up to the
@@ -67,8 +70,9 @@ async function expectNoSeriousViolation(page: Page, name: string) {
 }
 
 /**
- * Saves the current state as `screenshots/<name>.{light,dark,large}.png` and checks it with axe.
- * `large` is width 320 at font scale 2.0. `fullHeight` adds a tall `full` picture of a long screen.
+ * Saves the current state as `screenshots/<name>.{light,dark,large}.png` and checks it with axe
+ * and for small touch targets. `large` is width 320 at font scale 2.0. `fullHeight` adds a tall
+ * `full` picture of a long screen.
  */
 export async function captureScreen(
   page: Page,
@@ -80,6 +84,12 @@ export async function captureScreen(
   await page.emulateMedia({colorScheme: 'light'});
   await saveScreenshot(page, `${name}.light`);
   await expectNoSeriousViolation(page, name);
+  expect
+    .soft(
+      await listSmallTouchTargets(page, MIN_TOUCH_TARGET_SIZE),
+      `small touch targets in ${name}`,
+    )
+    .toEqual([]);
 
   if (fullHeight > 0) {
     await page.setViewportSize({...PHONE_VIEWPORT, height: fullHeight});

@@ -1,7 +1,8 @@
 import {screen} from '@testing-library/react-native';
 
+import {THEME_SETTING} from '@/styles/useTheme';
 import {createTestServices} from '@test/fakes/createTestServices';
-import {pressControl, renderApp} from '@test/renderApp';
+import {pressControl, renderApp, storeSetting} from '@test/renderApp';
 
 test('an unknown route offers the way to Home', async () => {
   await renderApp({url: '/unknown'});
@@ -29,4 +30,13 @@ test('a database with a newer user_version asks for an app update', async () => 
   expect(
     await screen.findByText(/saved by a newer version of Horeb/),
   ).toBeVisible();
+});
+
+test('the theme preference also applies to what the system draws', async () => {
+  await storeSetting(THEME_SETTING, 'dark');
+
+  const services = await renderApp();
+
+  await screen.findByRole('tab', {name: 'Home'});
+  expect(services.setNativeColorScheme).toHaveBeenLastCalledWith('dark');
 });
