@@ -4,6 +4,7 @@ import {FastingLifecycle} from '@/features/fasting/FastingLifecycle';
 import {OnboardingGate} from '@/features/onboarding/OnboardingGate';
 
 import {AppProviders} from './AppProviders';
+import {DeferredLink} from './DeferredLink';
 import {StackLayout} from './StackLayout';
 
 /** An element from the entry point, which renders above every screen with the app's contexts. */
@@ -16,6 +17,7 @@ export function RootLayout() {
         <StackLayout />
         <FastingLifecycle />
       </OnboardingGate>
+      <DeferredLink />
       {use(AccessoryContext)}
     </AppProviders>
   );
