@@ -20,8 +20,12 @@ export function DevMenu({children}: PropsWithChildren) {
   const {colors} = useTheme();
   const isHidden = useStore(devControls, controls => controls.isMenuHidden);
   const [isOpen, setIsOpen] = useState(false);
+  const [shouldCrash, setShouldCrash] = useState(false);
   useSessionForTestApi();
 
+  if (shouldCrash) {
+    throw new Error('Render failed because shouldCrash is true');
+  }
   if (isHidden) {
     return null;
   }
@@ -45,6 +49,11 @@ export function DevMenu({children}: PropsWithChildren) {
       <TestLoginSection onSignedIn={() => setIsOpen(false)} />
       <ClockSection />
       <ControlSections />
+      <Button
+        label="Crash the screen"
+        variant="secondary"
+        onPress={() => setShouldCrash(true)}
+      />
       <Button
         label="Reset controls"
         variant="secondary"

@@ -15,7 +15,7 @@ import {ThemedText} from './ThemedText';
 type PickerProps = Omit<DateTimeInputProps, 'renderTrigger'>;
 
 /** The platform's date or time picker, without a visible label. */
-export function DateTimePicker(props: PickerProps) {
+function DateTimePicker(props: PickerProps) {
   const {DateTimeInput} = useServices();
   const {mode, label, value} = props;
   const valueText =

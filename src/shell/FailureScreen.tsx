@@ -2,7 +2,8 @@ import {router, type ErrorBoundaryProps} from 'expo-router';
 import {StatusBar} from 'expo-status-bar';
 import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useColorScheme} from 'react-native';
+import {useColorScheme, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {Button} from '@/components/Button';
 import {EmptyContent} from '@/components/EmptyContent';
@@ -24,11 +25,12 @@ export function FailureScreen({
   children,
 }: FailureScreenProps) {
   const {t} = useTranslation();
+  const insets = useSafeAreaInsets();
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   return (
     <ThemeContext value={THEMES[scheme]}>
       <StatusBar style="auto" />
-      <Screen>
+      <Screen header={<View style={{height: insets.top}} />}>
         <EmptyContent
           icon="alert-circle"
           tone="rose"

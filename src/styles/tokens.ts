@@ -18,7 +18,7 @@ export const RADIUS = {
 } as const;
 
 export const SCREEN_PADDING = SPACING.xl;
-export const MAX_CONTENT_WIDTH = 720;
+const MAX_CONTENT_WIDTH = 720;
 export const MIN_TOUCH_TARGET = 48;
 export const MOTION_DURATION_MS = 250;
 

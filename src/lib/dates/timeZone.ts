@@ -13,7 +13,7 @@ export function isKnownTimeZone(timeZone: string): boolean {
 }
 
 /** Returns wall-clock time minus UTC at `timestamp`. */
-export function getZoneOffsetMs(timestamp: number, timeZone: string): number {
+function getZoneOffsetMs(timestamp: number, timeZone: string): number {
   const zone = moment.tz.zone(timeZone);
   if (!zone) {
     throw new RangeError(
