@@ -34,6 +34,7 @@ export function HeaderTabs<Value>({
             <ThemedText
               variant="label"
               color={isSelected ? 'onHeaderButton' : 'onHeader'}
+              maxFontSizeMultiplier={1.3}
               isCentered>
               {option.label}
             </ThemedText>
