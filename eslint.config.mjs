@@ -160,6 +160,13 @@ export default defineConfig(
     ignores: TEST_FILES,
     rules: {
       'no-console': 'error',
+      'no-restricted-properties': [
+        'error',
+        ...['toSorted', 'groupBy'].map(property => ({
+          property,
+          message: 'Hermes lacks it.',
+        })),
+      ],
       'no-restricted-globals': [
         'error',
         {name: '__DEV__', message: 'Pass a stand-in from dev/index.ts.'},
