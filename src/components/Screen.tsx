@@ -17,6 +17,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {CONTENT_COLUMN, SCREEN_PADDING, SPACING} from '@/styles/tokens';
 import {createThemedStyles} from '@/styles/useTheme';
 
+import {ListCell} from './ListCell';
 import {useFocusedFieldScroll} from './useFocusedFieldScroll';
 
 /** Returns the bottom safe area that a screen must clear: none above the tab bar, which clears it. */
@@ -121,6 +122,7 @@ export function ListScreen<Item>({
         <FlashList
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
+          CellRendererComponent={ListCell}
           ItemSeparatorComponent={ItemSeparator}
           ListHeaderComponentStyle={styles.listHeader}
           // FlashList's default would leave a new first item hidden above the viewport.
