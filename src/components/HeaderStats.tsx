@@ -25,7 +25,7 @@ export function HeaderStats({
             isTabular
             numberOfLines={1}
             adjustsFontSizeToFit
-            maxFontSizeMultiplier={1.15}>
+            maxFontSizeMultiplier={1}>
             {value}
           </ThemedText>
           <ThemedText

@@ -40,3 +40,21 @@ test('the theme preference also applies to what the system draws', async () => {
   await screen.findByRole('tab', {name: 'Home'});
   expect(services.setNativeColorScheme).toHaveBeenLastCalledWith('dark');
 });
+
+describe('a notification tap that launches the app', () => {
+  beforeEach(() => {
+    const services = createTestServices();
+    services.pushService.tap('/learn');
+    return renderApp({services});
+  });
+
+  test('opens its screen', async () => {
+    expect(await screen.findByText('A Daniel food guide')).toBeVisible();
+  });
+
+  test('leaves Home beneath its screen', async () => {
+    await pressControl('Back');
+
+    expect(await screen.findByRole('tab', {name: 'Home'})).toBeSelected();
+  });
+});
