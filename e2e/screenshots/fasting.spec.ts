@@ -193,7 +193,16 @@ for (const [databaseMode, state] of [
     await setControls(page, {databaseMode});
     await pressControl(page, 'Home', 'tab');
     await captureScreen(page, `fasting/home-${state}`);
-    await page.evaluate(() => globalThis.horebDev.tapNotification('/fast'));
-    await captureScreen(page, `fasting/timer-${state}`);
+    for (const [name, href] of [
+      ['fasting/timer', '/fast'],
+      ['fasting/completion', '/completion/any'],
+      ['history/story', '/history/any'],
+    ]) {
+      await page.evaluate(
+        value => globalThis.horebDev.tapNotification(value),
+        href,
+      );
+      await captureScreen(page, `${name}-${state}`);
+    }
   });
 }
