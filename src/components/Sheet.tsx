@@ -88,7 +88,10 @@ export function Sheet({
                   {title}
                 </ThemedText>
                 {!!subtitle && (
-                  <ThemedText variant="caption" color="textTertiary">
+                  <ThemedText
+                    variant="caption"
+                    color="textTertiary"
+                    maxFontSizeMultiplier={1.6}>
                     {subtitle}
                   </ThemedText>
                 )}
