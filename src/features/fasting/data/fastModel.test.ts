@@ -78,6 +78,13 @@ class FastModel {
       this.endFast(this.getPlannedEndAt(this.openFast));
   }
 
+  listFasts() {
+    const openFasts = this.openFast
+      ? [{startAt: this.openFast.startAt, endedAt: null}]
+      : [];
+    return [...this.endedFasts, ...openFasts];
+  }
+
   listNotificationTimes(now) {
     if (!this.openFast) return [];
     const {startAt, pauseStartTimes} = this.openFast;
@@ -134,7 +141,7 @@ async function runSequence(database, commands) {
   const actualTrace = [];
   const expectedTrace = [];
 
-  async function expectOutcome(isExpectedToSucceed, write, input) {
+  async function recordOutcome(isExpectedToSucceed, write, input) {
     const isAccepted = await database
       .write(transaction => write(transaction, input, now))
       .then(
@@ -158,33 +165,33 @@ async function runSequence(database, commands) {
         durationDays: getPlan(planId).durationDays,
         pauseStartTimes: [],
       };
-      await expectOutcome(
+      await recordOutcome(
         !model.openFast && model.setOpenFast(fast, now),
         startFast,
         {planId, startAt: fast.startAt, timeZone: TIME_ZONE},
       );
     } else if (!model.openFast) {
-      await expectOutcome(false, pauseFast, 'missing');
+      await recordOutcome(false, pauseFast, 'missing');
     } else if (type === 'edit') {
       const startAt = model.openFast.startAt + offsetMs;
-      await expectOutcome(model.moveStart(startAt, now), correctFast, {
+      await recordOutcome(model.moveStart(startAt, now), correctFast, {
         id,
         startAt,
       });
     } else if (type === 'pause') {
-      await expectOutcome(model.pauseFast(now), pauseFast, id);
+      await recordOutcome(model.pauseFast(now), pauseFast, id);
     } else if (type === 'checkIn') {
-      await expectOutcome(hasStarted, addCheckIn, {
+      await recordOutcome(hasStarted, addCheckIn, {
         fastId: id,
         mood: 3,
         note: '',
       });
     } else if (hasStarted) {
       model.endFast(now);
-      await expectOutcome(true, endFast, {id, endAnswer: 'ended_early'});
+      await recordOutcome(true, endFast, {id, endAnswer: 'ended_early'});
     } else {
       model.openFast = null;
-      await expectOutcome(true, cancelFast, id);
+      await recordOutcome(true, cancelFast, id);
     }
   }
 
@@ -206,20 +213,18 @@ async function runSequence(database, commands) {
     await scheduler.applyNotifications(listNotifications(input, key => key));
 
     model.settleFast(now);
-    expect(
-      await database.getAll(
+    actualTrace.push({
+      fasts: await database.getAll(
         'SELECT startAt, endedAt FROM fasts ORDER BY rowid',
       ),
-    ).toEqual([
-      ...model.endedFasts,
-      ...(model.openFast
-        ? [{startAt: model.openFast.startAt, endedAt: null}]
-        : []),
-    ]);
-    expect(pushService.pending.map(({fireAt}) => fireAt).sort()).toEqual(
-      model.listNotificationTimes(now),
-    );
+      fireTimes: pushService.pending.map(({fireAt}) => fireAt).sort(),
+    });
+    expectedTrace.push({
+      fasts: model.listFasts(),
+      fireTimes: model.listNotificationTimes(now),
+    });
   }
+  expect(actualTrace).toEqual(expectedTrace);
 }
 
 it(
