@@ -346,6 +346,7 @@ export const fasting = {
     startTooLate: 'Choose a start within the next 30 days.',
     startTooEarly:
       'A fast that began then would already be over. You can add it in History.',
+    startBeforeMinimum: 'Choose a start in 1971 or later.',
     outsideSeason: 'Choose a start between Ash Wednesday and Holy Saturday.',
     endBeforeStart: 'The end must come after the start.',
     endInFuture: 'The end can’t be in the future.',

@@ -4,6 +4,7 @@ export type FastRefusalReason =
   | 'overlap'
   | 'startTooLate'
   | 'startTooEarly'
+  | 'startBeforeMinimum'
   | 'outsideSeason'
   | 'endBeforeStart'
   | 'endInFuture'

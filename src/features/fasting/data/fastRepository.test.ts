@@ -251,6 +251,13 @@ describe('addPastFast', () => {
     ).rejects.toMatchObject({reason});
   });
 
+  it('refuses a start before 1971, which the import would reject', async () => {
+    const startAt = Date.UTC(1970, 1, 1);
+    await expect(
+      runWrite(addPastFast, {...DANIEL, startAt, endedAt: startAt + DAY_MS}),
+    ).rejects.toMatchObject({reason: 'startBeforeMinimum'});
+  });
+
   it('refuses an overlap with the open fast', async () => {
     const {id} = await insertFast(createFast({startAt: NOW - DAY_MS}));
     await expect(

@@ -12,6 +12,7 @@ import {
   moveFastBounds,
   type FastOptions,
 } from '../fastRules';
+import {MIN_START_AT} from '../limits';
 import type {CheckIn, EndAnswer, Fast} from '../types';
 import {findFast, findOpenFast, findOverlappingFast} from './fastQueries';
 import {FastRefusal} from './FastRefusal';
@@ -41,6 +42,7 @@ async function storeWithBounds(
   {startAt, endedAt}: Pick<Fast, 'startAt' | 'endedAt'>,
   now: number,
 ): Promise<Fast> {
+  if (startAt < MIN_START_AT) throw new FastRefusal('startBeforeMinimum');
   let movedFast = moveFastBounds(fast, startAt, endedAt);
   if (
     startAt < (fast.seasonStartAt ?? 0) ||

@@ -110,6 +110,15 @@ function HelpLinks({fast, isScheduled}: {fast: Fast; isScheduled: boolean}) {
           onPress={() => router.push(getArticleHref('praying-when-hungry'))}
         />
       )}
+      {!isFoodFast && (
+        <ListRow
+          icon="phone-portrait"
+          title={t('articles.nonFood')}
+          onPress={() =>
+            router.push(getArticleHref('fasting-without-giving-up-food'))
+          }
+        />
+      )}
       {isFoodFast && getPlan(fast.planId).type === 'daniel' && (
         <ListRow
           icon="leaf"
