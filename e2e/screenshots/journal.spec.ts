@@ -98,6 +98,14 @@ test('journal loading and error', async ({page}) => {
   await captureScreen(page, 'journal/entry-loading');
 });
 
+test('journal list loading', async ({page}) => {
+  await openApp(page, '/');
+  await setControls(page, {databaseMode: 'readsHang'});
+  await page.getByRole('tab', {name: /Journal/}).click();
+  await page.getByLabel('Search your journal').waitFor();
+  await captureScreen(page, 'journal/loading');
+});
+
 test('journal entry', async ({page}) => {
   await openJournal(page, '/entry/prayer');
   await page.getByText(/God, you are my God/).waitFor();
@@ -108,6 +116,7 @@ test('journal entry', async ({page}) => {
   await page.getByText(/In nothing be anxious/).waitFor();
   await captureScreen(page, 'journal/entry-answered');
   await visitPath(page, '/entry/longest');
+  await page.getByText(LONGEST_TITLE).waitFor();
   await captureScreen(page, 'journal/entry-longest');
 });
 
@@ -130,6 +139,15 @@ test('journal editor', async ({page}) => {
   await page.getByLabel('Your entry').fill(`${LONGEST_BODY} Amen.`);
   await page.getByText('Draft saved').waitFor();
   await captureScreen(page, 'journal/editor-over-limit');
+});
+
+test('journal draft failure', async ({page}) => {
+  await openApp(page, '/entry/new');
+  await page.getByLabel('Your entry').waitFor();
+  await setControls(page, {databaseMode: 'writesFail'});
+  await page.getByLabel('Your entry').fill('Teach me to wait.');
+  await page.getByText(/^This draft could not be saved/).waitFor();
+  await captureScreen(page, 'journal/editor-draft-failed');
 });
 
 test('journal locked', async ({page}) => {

@@ -72,6 +72,7 @@ test('import', async ({page}) => {
   await wipeData(page);
   await pickFile(page, json.replace('"20:00"', '"19:00"'));
   await page.getByText('Use its settings too').waitFor();
+  await page.getByText(/^Your data is erased/).waitFor({state: 'hidden'});
   await captureScreen(page, 'settings-import');
 });
 

@@ -1,5 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
+import {createTestServices} from '@test/fakes/createTestServices';
+import {createFast, insertFasts} from '@test/fixtures/fasts';
 import {pressControl, renderApp, restartApp} from '@test/renderApp';
 
 function scrollToEnd(title: string) {
@@ -55,4 +57,20 @@ test('an article ends with the next one', async () => {
 test('an unknown articleId shows the not-found screen', async () => {
   await renderApp({url: '/learn/unknown'});
   expect(await screen.findByText('There is nothing here')).toBeOnTheScreen();
+});
+
+test.each([
+  ['/plan/daniel-7', 'Preparing to fast'],
+  ['/fast', 'Praying when hungry'],
+])('%s links to "%s"', async (url, title) => {
+  const now = Date.parse('2027-01-10T15:00:00Z');
+  await renderApp({
+    url,
+    services: createTestServices({now}),
+    seed: transaction => insertFasts(transaction, [createFast({startAt: now})]),
+  });
+
+  await pressControl(title);
+
+  expect(await screen.findByRole('heading', {name: title})).toBeOnTheScreen();
 });

@@ -20,7 +20,10 @@ export function SettingsScreen() {
   const {t} = useTranslation('settings');
   const lastExportText = useLastExportText();
   return (
-    <Screen header={<ScreenHeader hasBackButton title={t('title')} />}>
+    <Screen
+      header={
+        <ScreenHeader hasBackButton eyebrow={t('eyebrow')} title={t('title')} />
+      }>
       <AccountSettingsSection />
       <NotificationSection />
       <AppearanceSection />

@@ -1,5 +1,6 @@
 export const settings = {
   title: 'Settings',
+  eyebrow: 'Make Horeb yours',
   notifications: {
     section: 'Reminders',
     isStartEnabled: {
