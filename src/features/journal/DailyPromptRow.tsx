@@ -18,6 +18,7 @@ export function DailyPromptRow() {
   return (
     <ListRow
       icon="create"
+      tone="amber"
       eyebrow={t('dailyPrompt')}
       title={prompt.text}
       onPress={() => openNewEntry({promptId: prompt.id})}

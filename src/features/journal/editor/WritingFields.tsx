@@ -1,6 +1,5 @@
 import {useController, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {TextInput} from 'react-native';
 
 import {FieldError} from '@/components/FieldError';
 import {Column} from '@/components/Layout';
@@ -50,7 +49,7 @@ interface WritingFieldsProps {
 export function WritingFields({control, isAutoFocused}: WritingFieldsProps) {
   const {t} = useTranslation('journal');
   const styles = useStyles();
-  const {sharedProps} = useFieldInput();
+  const {Input, sharedProps} = useFieldInput();
   const type = useWatch({control, name: 'type'});
   const {field: title} = useController({
     control,
@@ -64,7 +63,7 @@ export function WritingFields({control, isAutoFocused}: WritingFieldsProps) {
   const caretProps = useVisibleCaret(body.value);
   return (
     <>
-      <TextInput
+      <Input
         {...sharedProps}
         aria-label={t('editor.titleField')}
         placeholder={t('editor.titleField')}
@@ -80,7 +79,7 @@ export function WritingFields({control, isAutoFocused}: WritingFieldsProps) {
       <Column style={styles.column}>
         <LengthNotice text={title.value} maxLength={MAX_TITLE_LENGTH} />
       </Column>
-      <TextInput
+      <Input
         {...sharedProps}
         {...caretProps}
         aria-label={t('editor.bodyField')}
