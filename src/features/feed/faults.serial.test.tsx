@@ -1,5 +1,7 @@
-import {screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 
+import {Session} from '@/features/account/session/Session';
+import {ServerError} from '@/lib/server/serverError';
 import {HOUR_MS} from '@contracts/time';
 import {deleteAllPosts, insertPost} from '@test/emulator/posts';
 import {
@@ -14,6 +16,7 @@ import {fillField, pressControl, resumeAfter} from '@test/renderApp';
 const MESSAGE_LABEL = 'Message for the feed (optional)';
 
 beforeEach(deleteAllPosts);
+afterEach(() => jest.restoreAllMocks());
 
 async function renderOfflineFeed() {
   await insertPost({displayName: 'Boaz'});
@@ -28,6 +31,23 @@ async function renderOfflineFast() {
   await setOnline(result.services, false);
   return result;
 }
+
+test('a page that failed to load waits for "Try again"', async () => {
+  await Promise.all(Array.from({length: 21}, () => insertPost()));
+  await renderMember('/community');
+  await screen.findAllByText('Ruth');
+  const connect = jest
+    .spyOn(Session.prototype, 'connect')
+    .mockRejectedValueOnce(new ServerError('network'));
+  const reachEnd = () =>
+    act(async () => fireEvent(screen.getByTestId('feed-list'), 'endReached'));
+  await reachEnd();
+  await screen.findByText('Earlier posts could not be loaded.');
+  connect.mockClear();
+  await reachEnd();
+
+  expect(connect).not.toHaveBeenCalled();
+});
 
 test('a pray that cannot be queued is not shown as prayed', async () => {
   await renderOfflineFeed();

@@ -2,6 +2,7 @@ import type {FlashListRef} from '@shopify/flash-list';
 import {useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {RefreshControl, StyleSheet, View} from 'react-native';
+import {useReducedMotion} from 'react-native-reanimated';
 
 import {Button} from '@/components/Button';
 import {ListScreen} from '@/components/Screen';
@@ -29,6 +30,7 @@ export function FeedView({
   const {t} = useTranslation(['feed', 'common']);
   const {colors} = useTheme();
   const showToast = useToast();
+  const isMotionReduced = useReducedMotion();
   const listRef = useRef<FlashListRef<FeedPost>>(null);
   const [isScrolled, setIsScrolled] = useState(false);
   const [isTouched, setIsTouched] = useState(false);
@@ -74,7 +76,9 @@ export function FeedView({
             {isScrolled && newPostCount > 0 && (
               <NewPostsButton
                 count={newPostCount}
-                onPress={() => listRef.current?.scrollToTop({animated: true})}
+                onPress={() =>
+                  listRef.current?.scrollToTop({animated: !isMotionReduced})
+                }
               />
             )}
           </>
@@ -110,7 +114,8 @@ export function FeedView({
         }
         // Keeps the visible posts still when one above them ends.
         maintainVisibleContentPosition={{disabled: !isScrolled}}
-        onEndReached={feed.loadMore}
+        // It fires on every render at the end of the list, which would retry a failed page without pause.
+        onEndReached={feed.hasPageError ? undefined : feed.loadMore}
         onScroll={event =>
           setIsScrolled(event.nativeEvent.contentOffset.y > SPACING.lg)
         }
