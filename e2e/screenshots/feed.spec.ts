@@ -137,6 +137,7 @@ test('sharing a fast', async ({page}) => {
     await createAccount({displayName: 'Miriam'}),
   );
   await pressControl(page, 'Start');
+  await expect(page.getByRole('button', {name: 'Start fast'})).toBeInViewport();
   await page
     .getByLabel('Message for the feed')
     .fill('For my brother, who starts work on Monday.');

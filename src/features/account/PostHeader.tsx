@@ -22,8 +22,13 @@ export function PostHeader({
     <Row gap="md">
       <Avatar displayName={displayName} />
       <Column isFlexible>
-        <ThemedText variant="bodyStrong">{displayName}</ThemedText>
-        <ThemedText variant="caption" color="textTertiary">
+        <ThemedText variant="bodyStrong" maxFontSizeMultiplier={1.5}>
+          {displayName}
+        </ThemedText>
+        <ThemedText
+          variant="caption"
+          color="textTertiary"
+          maxFontSizeMultiplier={1.5}>
           {formatPostDetails(details)}
         </ThemedText>
       </Column>

@@ -30,7 +30,11 @@ export function CommunityHeader({
     <ScreenHeader
       eyebrow={
         isOffline ? (
-          t('header.offline')
+          t(
+            fastingCount === undefined
+              ? 'header.offlineWithoutCount'
+              : 'header.offline',
+          )
         ) : (
           <>
             <View style={styles.dotFrame}>
@@ -42,7 +46,7 @@ export function CommunityHeader({
       }
       title={
         fastingCount === undefined ? (
-          t('title')
+          <TextSpan style={styles.plainTitle}>{t('title')}</TextSpan>
         ) : (
           <TextSpan style={TEXT_VARIANTS.display}>
             {t('header.count', {fastingCount})}{' '}
@@ -71,6 +75,11 @@ const styles = StyleSheet.create({
     height: 10,
     borderRadius: RADIUS.pill,
     backgroundColor: THEMES.dark.colors.emerald,
+  },
+  // As high as the count, so that the header keeps its height when that arrives.
+  plainTitle: {
+    ...TEXT_VARIANTS.title,
+    lineHeight: TEXT_VARIANTS.display.lineHeight,
   },
   countLabel: {
     ...TEXT_VARIANTS.subheading,

@@ -3,6 +3,7 @@ export const feed = {
   header: {
     eyebrow: 'Around the world',
     offline: 'When you were last online',
+    offlineWithoutCount: 'Offline',
     guestEyebrow: 'Fast with others',
     count: '{{fastingCount, number}}',
     fastingNow: 'fasting now',
@@ -23,7 +24,7 @@ export const feed = {
     shareConfirm: 'Share in the feed',
     editTitle: 'Your message',
     addMessage: 'Add a message',
-    offSubtitle: 'Let others pray for you as you fast',
+    offSubtitle: 'Let others pray for you',
     removed: 'This fast is no longer shared',
     prayCount_one: '{{count, number}} person is praying for you',
     prayCount_other: '{{count, number}} people are praying for you',

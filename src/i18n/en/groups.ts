@@ -163,7 +163,7 @@ export const groups = {
     groupDay: 'With the group, day {{day}}',
     ownStart: 'My own day 1',
     visibility:
-      'The group sees only your name, whether you’re fasting and which day you’re on. Never your notes, what you’re fasting from, or why you stopped.',
+      'The group sees only your name, whether you’re fasting and your day. Never your notes or why you stopped.',
     fastingWith: 'Fasting with',
     yourGroup: 'Your group',
     fastingCount: '{{count}} of {{total}} fasting now',

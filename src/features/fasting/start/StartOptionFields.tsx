@@ -1,4 +1,4 @@
-import type {PropsWithChildren} from 'react';
+import type {PropsWithChildren, ReactNode} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
@@ -15,12 +15,14 @@ import type {StartFormControl} from './startForm';
 interface StartOptionFieldsProps extends PropsWithChildren {
   plan: FastPlan;
   control: StartFormControl;
+  extraRow?: ReactNode;
 }
 
 /** `children` go above the intention. */
 export function StartOptionFields({
   plan,
   control,
+  extraRow,
   children,
 }: StartOptionFieldsProps) {
   const {t} = useTranslation('fasting');
@@ -47,6 +49,7 @@ export function StartOptionFields({
           value={nonFoodField.value}
           onChange={nonFoodField.onChange}
         />
+        {extraRow}
       </RowGroup>
       {nonFoodField.value && (
         <FormTextField

@@ -180,7 +180,10 @@ export function StartSheet(props: StartSheetProps) {
             }
           />
         )}
-        <StartOptionFields plan={plan} control={control}>
+        <StartOptionFields
+          plan={plan}
+          control={control}
+          extraRow={extension?.renderOptionRow(preview)}>
           {!isNonFood && !needsNotice && (
             // The plan screen has this line below the fold, and a start from a group skips that screen.
             <ThemedText variant="caption" color="textTertiary">
@@ -189,7 +192,7 @@ export function StartSheet(props: StartSheetProps) {
           )}
           <PreviousFastCard planId={plan.id} />
         </StartOptionFields>
-        {extension?.renderFields(plan)}
+        {extension?.renderFields()}
         {hasError && <FieldError message={t('start.checkFields')} />}
         <Button
           label={t(

@@ -51,6 +51,7 @@ export function StartTimeFields({control, extraChoices}: StartTimeFieldsProps) {
       <ChipGroup
         label={t('start.whenLabel')}
         options={options}
+        isScrollable={extraChoices.length > 0}
         value={choiceField.value}
         onChange={choiceField.onChange}
       />

@@ -1,15 +1,13 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {RowGroup} from '@/components/Card';
 import {SwitchRow} from '@/components/ListRow';
-import type {PlanId} from '@/content/plans/types';
 import {useAccount} from '@/features/account/useAccount';
 import {useFormatPostDetails} from '@/features/account/useFormatPostDetails';
-import {buildOpenFast} from '@/features/fasting/fastRules';
 import {getFastDay} from '@/features/fasting/progress';
 import type {StartExtension} from '@/features/fasting/start/startExtension';
-import {useCurrentMinute, useTimeZone} from '@/services/ClockProvider';
+import type {Fast} from '@/features/fasting/types';
+import {useCurrentMinute} from '@/services/ClockProvider';
 import type {UserProfile} from '@contracts/profile';
 
 import {MessageField} from './MessageField';
@@ -33,24 +31,21 @@ export function useStartExtension(): StartExtension | undefined {
       reset();
       setSharingChoice(null);
     },
-    renderFields: plan => (
-      <>
-        <RowGroup>
-          <SharingSwitch
-            profile={profile}
-            planId={plan.id}
-            value={isShared}
-            onChange={setSharingChoice}
-          />
-        </RowGroup>
-        {isShared && (
-          <MessageField
-            control={control}
-            hint={profile.shareInFeed ? undefined : t('sharing.enablesAccount')}
-          />
-        )}
-      </>
+    renderOptionRow: preview => (
+      <SharingSwitch
+        profile={profile}
+        fast={preview}
+        value={isShared}
+        onChange={setSharingChoice}
+      />
     ),
+    renderFields: () =>
+      isShared && (
+        <MessageField
+          control={control}
+          hint={profile.shareInFeed ? undefined : t('sharing.enablesAccount')}
+        />
+      ),
     prepare: async () => {
       if (!isShared) return {userId, isShared, feedMessage: null};
       const values = await new Promise<MessageValues | null>(
@@ -65,19 +60,16 @@ export function useStartExtension(): StartExtension | undefined {
 
 interface SharingSwitchProps {
   profile: UserProfile;
-  planId: PlanId;
+  fast: Fast;
   value: boolean;
   onChange(value: boolean): void;
 }
 
 /** While it is on, its subtitle previews the post. */
-function SharingSwitch({profile, planId, ...switchProps}: SharingSwitchProps) {
+function SharingSwitch({profile, fast, ...switchProps}: SharingSwitchProps) {
   const {t} = useTranslation('feed');
   const formatPostDetails = useFormatPostDetails();
-  const options = {planId, timeZone: useTimeZone()};
-  const fast = buildOpenFast('preview', useCurrentMinute(), options);
-  // Not 1 for a late start of Lent.
-  const day = getFastDay(fast, fast.startAt);
+  const day = getFastDay(fast, Math.max(fast.startAt, useCurrentMinute()));
   return (
     <SwitchRow
       {...switchProps}
@@ -88,7 +80,11 @@ function SharingSwitch({profile, planId, ...switchProps}: SharingSwitchProps) {
         switchProps.value
           ? t('sharing.preview', {
               displayName: profile.displayName,
-              details: formatPostDetails({...profile, planId, day}),
+              details: formatPostDetails({
+                ...profile,
+                planId: fast.planId,
+                day,
+              }),
             })
           : t('sharing.offSubtitle')
       }

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import {Banner} from '@/components/Banner';
+import {ThemedText} from '@/components/ThemedText';
 import {getPlan} from '@/content/plans/catalog';
 import {useFastStage} from '@/features/fasting/data/useFasts';
 import {StartFastFlow} from '@/features/fasting/start/StartFastFlow';
@@ -43,14 +43,12 @@ export function GroupStartFlow({
       extension={
         sharingExtension && {
           ...sharingExtension,
-          renderFields: plan => (
+          renderFields: () => (
             <>
-              <Banner
-                icon="eye"
-                tone="primary"
-                message={t('fast.visibility')}
-              />
-              {sharingExtension.renderFields(plan)}
+              {sharingExtension.renderFields()}
+              <ThemedText variant="caption" color="textSecondary">
+                {t('fast.visibility')}
+              </ThemedText>
             </>
           ),
         }

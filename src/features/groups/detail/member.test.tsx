@@ -56,6 +56,16 @@ describe('fasting with the group', () => {
     expect(await screen.findByText('You · Fasting, day 3')).toBeOnTheScreen();
   });
 
+  test('the feed preview of a late member shows the group’s day', async () => {
+    await renderAsMember({startDate: getDateFromNow(-2)});
+    await pressControl('Fast with the group');
+    await pressControl('Share in the feed', 'switch');
+
+    expect(
+      await screen.findByText(/^Others see.*Day 3 of 7$/),
+    ).toBeOnTheScreen();
+  });
+
   test('a late member can start their own day 1', async () => {
     await renderAsMember({startDate: getDateFromNow(-2)});
     await pressControl('Fast with the group');

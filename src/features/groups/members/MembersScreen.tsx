@@ -99,6 +99,7 @@ function MembersContent({group, userId, ...status}: LoadedGroupProps) {
                 value,
                 label: t(`members.filters.${value}`),
               }))}
+              isScrollable
               value={filter}
               onChange={setChosenFilter}
             />

@@ -1,8 +1,10 @@
 import {useTranslation} from 'react-i18next';
 
 import {Button} from '@/components/Button';
-import {ListRow} from '@/components/ListRow';
+import {Column, Row} from '@/components/Layout';
+import {ThemedText} from '@/components/ThemedText';
 import {useFormatTimestamp} from '@/services/ClockProvider';
+import {SPACING} from '@/styles/tokens';
 import type {GroupRemoval} from '@contracts/groups';
 
 import {useEnqueueGroupAction} from '../data/useGroupActions';
@@ -18,25 +20,27 @@ export function RemovalRow({
   const formatTimestamp = useFormatTimestamp();
   const enqueueAction = useEnqueueGroupAction();
   return (
-    <ListRow
-      title={displayName}
-      subtitle={t('members.removedOn', {
-        date: formatTimestamp(removedAt, 'monthDay'),
-      })}
-      trailing={
-        <Button
-          label={t('members.readmit')}
-          accessibleLabel={t('members.readmitLabel', {name: displayName})}
-          variant="tinted"
-          isCompact
-          onPress={() =>
-            enqueueAction({
-              type: 'updateGroup',
-              request: {groupId, change: {type: 'readmit_member', userId}},
-            })
-          }
-        />
-      }
-    />
+    <Row gap="md" isWrapping style={{padding: SPACING.lg}}>
+      <Column style={{flexGrow: 1, flexBasis: 150}}>
+        <ThemedText variant="bodyStrong">{displayName}</ThemedText>
+        <ThemedText variant="caption" color="textTertiary">
+          {t('members.removedOn', {
+            date: formatTimestamp(removedAt, 'monthDay'),
+          })}
+        </ThemedText>
+      </Column>
+      <Button
+        label={t('members.readmit')}
+        accessibleLabel={t('members.readmitLabel', {name: displayName})}
+        variant="tinted"
+        isCompact
+        onPress={() =>
+          enqueueAction({
+            type: 'updateGroup',
+            request: {groupId, change: {type: 'readmit_member', userId}},
+          })
+        }
+      />
+    </Row>
   );
 }
