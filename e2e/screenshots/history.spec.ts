@@ -115,6 +115,10 @@ test('history of an open fast', async ({page}) => {
     .click();
   await page.getByText('Day 1 of 7').first().waitFor();
   await visitPath(page, '/history');
+  await page
+    .getByLabel(/fast planned/)
+    .first()
+    .waitFor();
   await captureScreen(page, 'history/fasts-open');
   await pressControl(page, /^Daniel Fast, In progress/);
   await captureScreen(page, 'history/story-open');
