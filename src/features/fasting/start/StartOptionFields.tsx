@@ -66,7 +66,6 @@ export function StartOptionFields({
         name="intention"
         label={t('start.intentionLabel')}
         placeholder={t('start.intentionPlaceholder')}
-        hint={t('privateHint')}
         maxLength={INTENTION_LIMITS.max}
       />
     </>
