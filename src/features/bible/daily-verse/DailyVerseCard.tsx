@@ -13,7 +13,7 @@ import {getDayOfYear} from '@/lib/dates/localDate';
 import {formatReference} from '@/lib/scripture/passage';
 import {useToday} from '@/services/ClockProvider';
 import {useServices} from '@/services/ServicesContext';
-import {SPACING} from '@/styles/tokens';
+import {MIN_TOUCH_TARGET, SPACING} from '@/styles/tokens';
 
 import {PassageText} from '../PassageText';
 import {usePassageText, type Excerpt} from '../translations/usePassageText';
@@ -54,7 +54,8 @@ export function DailyVerseCard() {
       </Row>
       <Touchable
         label={[excerpt?.text, t('open', {reference})].join(' ').trim()}
-        onPress={() => openPassage(osis)}>
+        onPress={() => openPassage(osis)}
+        style={styles.verse}>
         <PassageText reference={osis} />
       </Touchable>
     </Card>
@@ -64,5 +65,6 @@ export function DailyVerseCard() {
 const styles = StyleSheet.create({
   card: {padding: SPACING.xl, paddingTop: SPACING.sm, gap: 0},
   title: {flex: 1},
+  verse: {minHeight: MIN_TOUCH_TARGET},
   shareButton: {marginRight: -SPACING.sm},
 });
