@@ -14,7 +14,8 @@ runMain(async () => {
     '--ignoreProjects',
     ...SERIAL_PROJECTS,
   ]);
-  const serialExitCode = await runCommand([
+  if (parallelExitCode !== 0) return parallelExitCode;
+  return runCommand([
     'jest',
     // Jest rejects --maxWorkers together with --runInBand.
     ...jestArgs.filter(arg => !arg.startsWith('--maxWorkers=')),
@@ -22,5 +23,4 @@ runMain(async () => {
     '--selectProjects',
     ...SERIAL_PROJECTS,
   ]);
-  return parallelExitCode || serialExitCode;
 });
