@@ -23,7 +23,7 @@ function seedPlan(page, planId, doneDayCount) {
   );
 }
 
-function search(page, text) {
+function searchBible(page, text) {
   return page.getByLabel('Search the Bible').fill(text);
 }
 
@@ -59,10 +59,10 @@ test('search results', async ({page}) => {
   await openApp(page, '/bible-search');
   await page.getByText('Try a search').waitFor();
   await captureScreen(page, 'search-start');
-  await search(page, 'fasting prayer');
+  await searchBible(page, 'fasting prayer');
   await page.getByText(/^\d+ verses$/).waitFor();
   await captureScreen(page, 'search-results');
-  await search(page, 'smartphone');
+  await searchBible(page, 'smartphone');
   await pressControl(page, 'New Testament', 'radio');
   await page.getByText('No verses found').waitFor();
   await captureScreen(page, 'search-empty');
@@ -70,10 +70,10 @@ test('search results', async ({page}) => {
 
 test('search references', async ({page}) => {
   await openApp(page, '/bible-search');
-  await search(page, 'dan 10.2-3');
+  await searchBible(page, 'dan 10.2-3');
   await page.getByText('Daniel 10:2–3 · WEB').waitFor();
   await captureScreen(page, 'search-reference');
-  await search(page, 'John 22');
+  await searchBible(page, 'John 22');
   await page.getByText('John has 21 chapters.').waitFor();
   await captureScreen(page, 'search-reference-refused');
 });

@@ -9,7 +9,7 @@ jest.mock('firebase/firestore', () => ({
   onSnapshot: jest.fn(),
 }));
 
-async function subscribe() {
+async function startSubscription() {
   const handlers = {
     onDocuments: jest.fn(),
     onOffline: jest.fn(),
@@ -46,19 +46,19 @@ beforeEach(() => {
 afterEach(() => jest.clearAllTimers());
 
 test('skips an invalid document', async () => {
-  const {onDocuments} = await subscribe();
+  const {onDocuments} = await startSubscription();
   emitSnapshot([{name: 7}, {name: 'Ruth'}]);
   expect(onDocuments).toHaveBeenCalledWith([{name: 'Ruth'}]);
 });
 
 test('ignores an empty cached snapshot', async () => {
-  const {onDocuments} = await subscribe();
+  const {onDocuments} = await startSubscription();
   emitSnapshot([], {fromCache: true});
   expect(onDocuments).not.toHaveBeenCalled();
 });
 
 test('reports offline when no server snapshot follows a cached one', async () => {
-  const {onOffline} = await subscribe();
+  const {onOffline} = await startSubscription();
   emitSnapshot([]);
   emitSnapshot([], {fromCache: true});
   await jest.runAllTimersAsync();
@@ -66,7 +66,7 @@ test('reports offline when no server snapshot follows a cached one', async () =>
 });
 
 test('stays online when a server snapshot follows a cached one', async () => {
-  const {onOffline} = await subscribe();
+  const {onOffline} = await startSubscription();
   emitSnapshot([], {fromCache: true});
   emitSnapshot([]);
   await jest.runAllTimersAsync();
@@ -74,7 +74,7 @@ test('stays online when a server snapshot follows a cached one', async () => {
 });
 
 test('reports offline on a listener error, and listens again after a delay', async () => {
-  const {onOffline} = await subscribe();
+  const {onOffline} = await startSubscription();
   emitError('unavailable');
   await jest.advanceTimersByTimeAsync(499);
   expect(onOffline).toHaveBeenCalled();
@@ -85,7 +85,7 @@ test('reports offline on a listener error, and listens again after a delay', asy
 });
 
 test('ends on permission-denied', async () => {
-  const {onDenied} = await subscribe();
+  const {onDenied} = await startSubscription();
   emitError('permission-denied');
   await jest.runAllTimersAsync();
   expect(onDenied).toHaveBeenCalled();
@@ -93,7 +93,7 @@ test('ends on permission-denied', async () => {
 });
 
 test('cancels a scheduled retry when stopped', async () => {
-  const {stop} = await subscribe();
+  const {stop} = await startSubscription();
   emitError('unavailable');
   stop();
   await jest.runAllTimersAsync();

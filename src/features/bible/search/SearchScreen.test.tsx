@@ -15,14 +15,14 @@ function getList() {
   return screen.UNSAFE_getByProps({keyboardDismissMode: 'on-drag'});
 }
 
-async function search(text, services = createTestServices()) {
+async function searchBible(text, services = createTestServices()) {
   await renderApp({url: '/bible-search', services});
   await fillField('Search the Bible', text);
 }
 
 /** The count is the last query of a search. */
 async function searchAndWait(text) {
-  await search(text);
+  await searchBible(text);
   await screen.findByText(/^\d+ verses?$/);
 }
 
@@ -40,7 +40,7 @@ it('starts from the query of its link', async () => {
 });
 
 it('counts the results of a phrase', async () => {
-  await search('“bread of life”');
+  await searchBible('“bread of life”');
 
   expect(await screen.findByText('2 verses')).toBeVisible();
 });
@@ -73,14 +73,14 @@ it('loads the next page at the end of the list', async () => {
 });
 
 it('offers the passage of a typed reference', async () => {
-  await search('1 Jn 1:9');
+  await searchBible('1 Jn 1:9');
 
   expect(await screen.findByText(/^If we confess our sins/)).toBeVisible();
   expect(screen.getByRole('button', {name: 'Go to 1 John 1:9'})).toBeVisible();
 });
 
 it('says why a reference is refused', async () => {
-  await search('John 22');
+  await searchBible('John 22');
 
   expect(await screen.findByText('John has 21 chapters.')).toBeVisible();
 });
@@ -94,7 +94,7 @@ it('treats the name of a book as a word', async () => {
 
 it('searches a translation once it is downloaded', async () => {
   await storeSetting(TRANSLATION_SETTING, 'rv1909');
-  await search('"lloro Jesus"');
+  await searchBible('"lloro Jesus"');
   await screen.findByText('Download this translation to read offline');
 
   await pressControl('Download (7.3 MB)');

@@ -59,7 +59,7 @@ export function JournalLockProvider({children}: PropsWithChildren) {
     void deviceLock.setPreviewHidden(isEnabled);
   }, [deviceLock, isEnabled]);
 
-  async function authenticate(promptMessage: string) {
+  async function authenticateUser(promptMessage: string) {
     // Without a passcode no prompt can succeed, and removing the passcode required knowing it.
     const isAvailable = await deviceLock.isAvailable();
     if (!isAvailable) {
@@ -74,14 +74,14 @@ export function JournalLockProvider({children}: PropsWithChildren) {
   }
 
   async function requestUnlock() {
-    return !isLocked || authenticate(t('lock.unlockPrompt'));
+    return !isLocked || authenticateUser(t('lock.unlockPrompt'));
   }
 
   async function setEnabled(shouldEnable: boolean) {
     if (shouldEnable && !(await deviceLock.isAvailable())) {
       showToast({message: t('lock.passcodeRequired'), isError: true});
     } else if (
-      await authenticate(
+      await authenticateUser(
         t(shouldEnable ? 'lock.enablePrompt' : 'lock.disablePrompt'),
       )
     ) {

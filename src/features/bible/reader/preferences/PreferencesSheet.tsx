@@ -123,7 +123,7 @@ function PreferenceControls() {
   const [preferences, savePreferences] = useSetting(READER_PREFERENCES_SETTING);
   const {fontSize} = preferences;
 
-  function update(change: Partial<ReaderPreferences>) {
+  function updatePreferences(change: Partial<ReaderPreferences>) {
     savePreferences({...preferences, ...change});
   }
 
@@ -131,7 +131,7 @@ function PreferenceControls() {
     <Column gap="md">
       <ThemePicker
         value={preferences.theme}
-        onChange={theme => update({theme})}
+        onChange={theme => updatePreferences({theme})}
       />
       <Field label={t('preferences.size')}>
         <Row gap="sm">
@@ -140,7 +140,7 @@ function PreferenceControls() {
             icon="remove-circle-outline"
             color="primary"
             isDisabled={fontSize <= MIN_FONT_SIZE}
-            onPress={() => update({fontSize: fontSize - 1})}
+            onPress={() => updatePreferences({fontSize: fontSize - 1})}
           />
           <ThemedText variant="bodyStrong" aria-live="polite" isTabular>
             {fontSize}
@@ -150,7 +150,7 @@ function PreferenceControls() {
             icon="add-circle-outline"
             color="primary"
             isDisabled={fontSize >= MAX_FONT_SIZE}
-            onPress={() => update({fontSize: fontSize + 1})}
+            onPress={() => updatePreferences({fontSize: fontSize + 1})}
           />
         </Row>
       </Field>
@@ -162,7 +162,7 @@ function PreferenceControls() {
             label: t(`preferences.fonts.${value}`),
           }))}
           value={preferences.font}
-          onChange={font => update({font})}
+          onChange={font => updatePreferences({font})}
         />
       </Field>
       <Field label={t('preferences.lineSpacing')}>
@@ -173,19 +173,19 @@ function PreferenceControls() {
             label: t(`preferences.lineSpacings.${value}`),
           }))}
           value={preferences.lineSpacing}
-          onChange={lineSpacing => update({lineSpacing})}
+          onChange={lineSpacing => updatePreferences({lineSpacing})}
         />
       </Field>
       <RowGroup>
         <SwitchRow
           title={t('preferences.redLetters')}
           value={preferences.hasRedLetters}
-          onChange={hasRedLetters => update({hasRedLetters})}
+          onChange={hasRedLetters => updatePreferences({hasRedLetters})}
         />
         <SwitchRow
           title={t('preferences.keepAwake')}
           value={preferences.shouldKeepAwake}
-          onChange={shouldKeepAwake => update({shouldKeepAwake})}
+          onChange={shouldKeepAwake => updatePreferences({shouldKeepAwake})}
         />
       </RowGroup>
     </Column>

@@ -12,7 +12,7 @@ function openPsalm23(options) {
   return renderApp({url: '/passage/Ps.23', ...options});
 }
 
-function seed(transaction) {
+function seedSampleMarks(transaction) {
   return seedMarks(transaction, 0);
 }
 
@@ -41,7 +41,7 @@ test('a color highlights every selected verse', async () => {
 });
 
 test('the applied color removes the highlight', async () => {
-  await openPsalm23({seed});
+  await openPsalm23({seed: seedSampleMarks});
   await selectVerses(1);
 
   await pressControl('Remove yellow highlight');
@@ -53,7 +53,7 @@ test('the applied color removes the highlight', async () => {
 test('a highlight shows in another translation', async () => {
   const services = createTestServices();
   services.mediaStore.install('bibles/kjv.sqlite');
-  await openPsalm23({seed, services});
+  await openPsalm23({seed: seedSampleMarks, services});
 
   await pressControl('WEB, choose a translation');
   await pressControl(/^King James/, 'radio');
