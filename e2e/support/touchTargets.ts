@@ -1,12 +1,13 @@
 import type {Page} from '@playwright/test';
 
 const CONTROL_SELECTOR = ['button', 'tab', 'radio', 'checkbox', 'switch']
-  .map(role => `[role=${role}]`)
+  .map(role => `[role=${role}]:not([aria-label^="Verse "][role=checkbox])`)
   .join();
 
 /**
  * Describes each control whose touch area is narrower or shorter than `minSize`. A browser
- * ignores `hitSlop`, so it is read from the React element. Links inside a sentence are exempt.
+ * ignores `hitSlop`, so it is read from the React element. As in WCAG, targets inside running
+ * text are exempt: links, and the reader's verses.
  */
 export function listSmallTouchTargets(page: Page, minSize: number) {
   return page.locator(CONTROL_SELECTOR).evaluateAll((elements, size) => {
