@@ -136,6 +136,7 @@ test('pausing a fast', async ({page}) => {
   await pressControl(page, 'Pause day');
   await captureScreen(page, 'fasting/pause-dialog');
   await pressControl(page, 'Pause for 24 hours');
+  await page.getByText('Paused for a day').first().waitFor();
   await captureScreen(page, 'fasting/timer-paused');
   await visitLoadedPath(page, '/');
   await captureScreen(page, 'fasting/home-paused');

@@ -27,6 +27,7 @@ async function openSampleHistory(page, scale: number) {
 
 test('history without data', async ({page}) => {
   await openApp(page, '/history', {now: NOW});
+  await page.getByText('No fasts yet').first().waitFor();
   await captureScreen(page, 'history/empty');
   await pressControl(page, 'Growth', 'tab');
   await captureScreen(page, 'history/growth-empty');
@@ -66,10 +67,12 @@ test('story of a fast', async ({page}) => {
     ),
   );
   await visitPath(page, '/history/sample-fast-1');
+  await page.getByText('Mood in this fast').first().waitFor();
   await captureScreen(page, 'history/story', {fullHeight: 2400});
   await pressControl(page, 'Correct times');
   await page.getByLabel('End date').fill('2026-01-01');
   await pressControl(page, 'Save');
+  await page.getByText('The end must come after the start.').first().waitFor();
   await captureScreen(page, 'history/correct-refused');
   await pressControl(page, 'Close');
   await pressControl(page, 'Delete fast');

@@ -51,6 +51,7 @@ test('privacy policy and credits', async ({page}) => {
 
 test('export', async ({page}) => {
   await openDataScreen(page);
+  await page.getByText('1,000', {exact: true}).first().waitFor();
   await captureScreen(page, 'settings-data');
   await pressControl(page, 'Export my data');
   await captureScreen(page, 'settings-export');
