@@ -131,7 +131,10 @@ test('a 21-day Daniel fast survives a pause, three days offline and a change of 
     await pressControl(page, 'Open the timer');
     await pressControl(page, 'Pause day');
     await pressControl(page, 'Pause for 24 hours');
-    await expectText(page, /^Your fast resumes by itself on Fri, 12:0\d PM\.$/);
+    await expectText(
+      page,
+      /^Your fast resumes by itself on Fri, 12:0\d\sPM\.$/,
+    );
     await expectText(page, 'Apr 27, 6:00 AM');
     await pressControl(page, 'Back');
   });

@@ -9,19 +9,23 @@ const DATE_PATTERNS = {
   monthShort: 'MMM',
   month: 'MMMM',
   monthYear: 'MMMM yyyy',
+  monthShortYear: 'MMM yyyy',
   monthDay: 'MMM d',
   monthDayYear: 'MMM d, yyyy',
   weekdayMonthDay: 'EEE, MMM d',
   longDate: 'EEEE, MMMM d',
 } as const;
 
+// A no-break space keeps AM or PM on the same line as its time.
+const TIME_PATTERN = 'h:mm\u00a0a';
+
 const TIMESTAMP_PATTERNS = {
   ...DATE_PATTERNS,
-  time: 'h:mm a',
-  weekdayTime: 'EEE, h:mm a',
-  monthDayTime: 'MMM d, h:mm a',
-  monthDayYearTime: 'MMM d, yyyy, h:mm a',
-  longDateTime: 'EEEE, MMMM d, h:mm a',
+  time: TIME_PATTERN,
+  weekdayTime: `EEE, ${TIME_PATTERN}`,
+  monthDayTime: `MMM d, ${TIME_PATTERN}`,
+  monthDayYearTime: `MMM d, yyyy, ${TIME_PATTERN}`,
+  longDateTime: `EEEE, MMMM d, ${TIME_PATTERN}`,
 } as const;
 
 export type TimestampStyle = keyof typeof TIMESTAMP_PATTERNS;

@@ -36,11 +36,11 @@ it('lists the start, each check-in and the completion of a scheduled fast', () =
     startAt: parseLocalTimestamp('2027-01-11 06:00'),
   });
   expect(listForFast(fast).map(formatEntry)).toEqual([
-    'start Jan 11, 6:00 AM',
-    'checkIn Jan 11, 8:00 PM',
-    'checkIn Jan 12, 8:00 PM',
-    'checkIn Jan 13, 8:00 PM',
-    'completion Jan 14, 6:00 AM',
+    'start Jan 11, 6:00\u00a0AM',
+    'checkIn Jan 11, 8:00\u00a0PM',
+    'checkIn Jan 12, 8:00\u00a0PM',
+    'checkIn Jan 13, 8:00\u00a0PM',
+    'completion Jan 14, 6:00\u00a0AM',
   ]);
 });
 
@@ -49,8 +49,8 @@ it('lists the opening and closing of the eating window', () => {
     createFast({startAt: NOW, eatingWindow: NOON_TO_SIX}),
   );
   expect(notifications.slice(0, 2).map(formatEntry)).toEqual([
-    'windowOpen Jan 10, 12:00 PM',
-    'windowClose Jan 10, 6:00 PM',
+    'windowOpen Jan 10, 12:00\u00a0PM',
+    'windowClose Jan 10, 6:00\u00a0PM',
   ]);
 });
 
@@ -58,7 +58,7 @@ it('names the day, the time and the reading', () => {
   const [notification] = listForFast(createFast({startAt: NOW - 2 * DAY_MS}));
   expect(notification).toMatchObject({
     title: 'Day 3 of 7: how are you?',
-    body: expect.stringMatching(/8:00 PM.*Daniel 3/),
+    body: expect.stringMatching(/8:00\u00a0PM.*Daniel 3/),
   });
 });
 
@@ -78,8 +78,8 @@ it('lists nothing during a pause and moves the completion by a day', () => {
     pauseStartTimes: [NOW],
   });
   expect(listForFast(fast).map(formatEntry)).toEqual([
-    'checkIn Jan 11, 8:00 PM',
-    'completion Jan 12, 9:00 AM',
+    'checkIn Jan 11, 8:00\u00a0PM',
+    'completion Jan 12, 9:00\u00a0AM',
   ]);
 });
 
@@ -117,7 +117,7 @@ it('lists one reminder at 03:30 when DST skips 02:30', () => {
     checkInTime: '02:30',
   }).map(formatEntry);
   expect(entries.filter(entry => entry.includes('Mar 14'))).toEqual([
-    'checkIn Mar 14, 3:30 AM',
+    'checkIn Mar 14, 3:30\u00a0AM',
   ]);
 });
 
@@ -128,7 +128,7 @@ it('lists one reminder when DST repeats 01:30', () => {
     checkInTime: '01:30',
   }).map(formatEntry);
   expect(entries.filter(entry => entry.includes('Nov 7'))).toEqual([
-    'checkIn Nov 7, 1:30 AM',
+    'checkIn Nov 7, 1:30\u00a0AM',
   ]);
 });
 
@@ -174,7 +174,7 @@ describe.each([
     expect(new Set(times)).toEqual(
       new Set(
         ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'].map(
-          weekday => `${weekday}, 8:00 PM`,
+          weekday => `${weekday}, 8:00\u00a0PM`,
         ),
       ),
     );

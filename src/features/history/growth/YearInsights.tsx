@@ -6,21 +6,13 @@ import {Row} from '@/components/Layout';
 import {QueryContent} from '@/components/QueryContent';
 import {ThemedText} from '@/components/ThemedText';
 import {formatLocalDate} from '@/lib/dates/format';
-import {
-  getMonthStart,
-  toLocalDate,
-  type LocalDate,
-} from '@/lib/dates/localDate';
+import {getMonthStart, toLocalDate} from '@/lib/dates/localDate';
 import {useTimeZone, useToday} from '@/services/ClockProvider';
 
 import {useYearActivity} from '../data/useHistory';
 import {MONTHS_PER_YEAR, PRACTICES} from '../data/yearActivity';
 import {HeatmapCard} from './HeatmapCard';
 import {MonthChartCard} from './MonthChartCard';
-
-function formatMonth(monthStart: LocalDate): string {
-  return `${formatLocalDate(monthStart, 'monthShort')} ${monthStart.slice(0, 4)}`;
-}
 
 /** A year is the 12 months that end with the current one, so that it is not empty in January. */
 export function YearInsights({firstActivityAt}: {firstActivityAt: number}) {
@@ -40,8 +32,8 @@ export function YearInsights({firstActivityAt}: {firstActivityAt: number}) {
           maxFontSizeMultiplier={1.2}
           style={{flex: 1}}>
           {t('year.range', {
-            first: formatMonth(firstMonthStart),
-            last: formatMonth(lastMonthStart),
+            first: formatLocalDate(firstMonthStart, 'monthShortYear'),
+            last: formatLocalDate(lastMonthStart, 'monthShortYear'),
           })}
         </ThemedText>
         <IconButton
