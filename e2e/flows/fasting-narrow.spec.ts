@@ -4,7 +4,7 @@ import {DAY_MS, HOUR_MS} from '@contracts/time';
 import {createFast, insertFasts} from '@test/fixtures/fasts';
 
 import {openApp, pressControl, test} from '../support/app';
-import {enlargeText, SMALL_VIEWPORT} from '../support/capture';
+import {enlargeText, SMALL_VIEWPORT} from '../support/largeText';
 import {seedAndVisit} from '../support/journal';
 
 const NOW = '2027-06-10T12:00:00Z';
