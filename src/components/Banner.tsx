@@ -8,6 +8,7 @@ import {Icon, type IconName} from './Icon';
 import {Column, Row} from './Layout';
 import {ThemedText} from './ThemedText';
 import {Touchable} from './Touchable';
+import {useAnnouncement} from './useAnnouncement';
 
 export interface Action {
   label: string;
@@ -31,6 +32,8 @@ export function Banner({
   action,
 }: BannerProps) {
   const {colors} = useTheme();
+  const isError = tone === 'rose';
+  useAnnouncement(isError ? message : undefined);
   return (
     <Row
       gap="md"
@@ -39,9 +42,7 @@ export function Banner({
       <Icon name={icon} color={tone} />
       <Column gap="xs" isFlexible>
         {!!title && <ThemedText variant="label">{title}</ThemedText>}
-        <ThemedText
-          variant="bodySmall"
-          role={tone === 'rose' ? 'alert' : undefined}>
+        <ThemedText variant="bodySmall" role={isError ? 'alert' : undefined}>
           {message}
         </ThemedText>
         {action && (

@@ -9,7 +9,6 @@ import {
   type SetStateAction,
 } from 'react';
 import {
-  AccessibilityInfo,
   BackHandler,
   Keyboard,
   Platform,
@@ -22,6 +21,8 @@ import Animated, {FadeIn, FadeOut} from 'react-native-reanimated';
 import {createRequiredContext} from '@/lib/createRequiredContext';
 import {MOTION_DURATION_MS} from '@/styles/tokens';
 import {useTheme} from '@/styles/useTheme';
+
+import {useAnnouncement} from './useAnnouncement';
 
 const HOST_NAME = 'overlays';
 
@@ -96,9 +97,7 @@ export function Overlay({role, label, onRequestClose, children}: OverlayProps) {
     return () => setOverlayIds(ids => ids.filter(id => id !== overlayId));
   }, [overlayId, setOverlayIds]);
   // A screen reader announces a native modal by itself, but not a plain view.
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(label);
-  }, [label]);
+  useAnnouncement(label);
 
   return (
     <Portal hostName={HOST_NAME}>
