@@ -1,7 +1,12 @@
 import {ScrollView} from 'react-native';
 
 import type {Tone} from '@/styles/themes';
-import {RADIUS, SCREEN_PADDING, SPACING} from '@/styles/tokens';
+import {
+  MIN_TOUCH_TARGET,
+  RADIUS,
+  SCREEN_PADDING,
+  SPACING,
+} from '@/styles/tokens';
 import {createThemedStyles, useTheme} from '@/styles/useTheme';
 
 import {playSelectionHaptic} from './haptics';
@@ -9,6 +14,9 @@ import {Icon, type IconName} from './Icon';
 import {Row} from './Layout';
 import {ThemedText} from './ThemedText';
 import {Touchable} from './Touchable';
+
+const CHIP_HEIGHT = 38;
+const CHIP_SLOP_Y = (MIN_TOUCH_TARGET - CHIP_HEIGHT) / 2;
 
 export interface Option<Value> {
   value: Value;
@@ -46,7 +54,7 @@ export function ChipGroup<Value>({
             role="radio"
             label={option.label}
             aria-checked={isSelected}
-            hitSlop={{top: 5, bottom: 5, left: 3, right: 3}}
+            hitSlop={{top: CHIP_SLOP_Y, bottom: CHIP_SLOP_Y, left: 3, right: 3}}
             onPress={() => {
               playSelectionHaptic();
               onChange(option.value);
@@ -102,7 +110,7 @@ export function Badge({label, tone = 'primary', icon}: BadgeProps) {
 const useStyles = createThemedStyles(({colors}) => ({
   group: {columnGap: 6, rowGap: SPACING.sm},
   chip: {
-    minHeight: 38,
+    minHeight: CHIP_HEIGHT,
     minWidth: 44,
     maxWidth: '100%',
     alignItems: 'center',
@@ -115,8 +123,16 @@ const useStyles = createThemedStyles(({colors}) => ({
     backgroundColor: colors.surface,
   },
   selectedChip: {backgroundColor: colors.primary, borderColor: colors.primary},
-  scrollView: {flexGrow: 0, marginHorizontal: -SCREEN_PADDING},
-  scrollContent: {paddingHorizontal: SCREEN_PADDING},
+  // A scroll view clips `hitSlop`, so it extends over that area too.
+  scrollView: {
+    flexGrow: 0,
+    marginHorizontal: -SCREEN_PADDING,
+    marginVertical: -CHIP_SLOP_Y,
+  },
+  scrollContent: {
+    paddingHorizontal: SCREEN_PADDING,
+    paddingVertical: CHIP_SLOP_Y,
+  },
   badge: {
     alignSelf: 'flex-start',
     maxWidth: '100%',

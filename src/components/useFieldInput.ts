@@ -2,7 +2,7 @@ import {createContext, use} from 'react';
 import {TextInput} from 'react-native';
 
 import {useServices} from '@/services/ServicesContext';
-import {RADIUS, SPACING} from '@/styles/tokens';
+import {MIN_TOUCH_TARGET, RADIUS, SPACING} from '@/styles/tokens';
 import {FONTS} from '@/styles/typography';
 import {createThemedStyles, useTheme} from '@/styles/useTheme';
 
@@ -40,6 +40,7 @@ export const useFieldStyles = createThemedStyles(({colors}) => ({
   input: {
     flex: 1,
     minWidth: 0,
+    minHeight: MIN_TOUCH_TARGET,
     paddingHorizontal: 0,
     paddingVertical: 14,
     fontFamily: FONTS.regular,

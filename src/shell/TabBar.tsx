@@ -7,7 +7,12 @@ import {playSelectionHaptic} from '@/components/haptics';
 import {Icon} from '@/components/Icon';
 import {ThemedText} from '@/components/ThemedText';
 import {Touchable} from '@/components/Touchable';
-import {CONTENT_COLUMN, RADIUS, SPACING} from '@/styles/tokens';
+import {
+  CONTENT_COLUMN,
+  MIN_TOUCH_TARGET,
+  RADIUS,
+  SPACING,
+} from '@/styles/tokens';
 import {createThemedStyles} from '@/styles/useTheme';
 
 export const TABS = [
@@ -102,7 +107,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     flexGrow: 1,
     flexBasis: 0,
     minWidth: 56,
-    minHeight: 48,
+    minHeight: MIN_TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
