@@ -127,7 +127,11 @@ export function SwitchRow({
           {backgroundColor: value ? colors.primary : colors.switchTrack},
         ]}>
         <Animated.View
-          style={[styles.thumb, {backgroundColor: colors.onHeader}, thumbStyle]}
+          style={[
+            styles.thumb,
+            {backgroundColor: value ? colors.onPrimary : colors.switchThumb},
+            thumbStyle,
+          ]}
         />
       </View>
     </Touchable>
