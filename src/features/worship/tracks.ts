@@ -1,5 +1,4 @@
-import {t} from 'i18next';
-
+import {i18n} from '@/i18n/i18n';
 import type {MediaItem} from '@contracts/mediaCatalog';
 
 export type Track = Extract<MediaItem, {kind: 'prayer' | 'music'}>;
@@ -9,7 +8,7 @@ export function isTrack(item: MediaItem): item is Track {
 }
 
 export function getByline(track: Track): string {
-  return track.kind === 'music' ? track.author : t('worship:guidedPrayer');
+  return track.kind === 'music' ? track.author : i18n.t('worship:guidedPrayer');
 }
 
 /** Returns `m:ss`. */

@@ -1,5 +1,3 @@
-import '@/i18n/i18n';
-
 import {DownloadManager} from '@/services/downloads/DownloadManager';
 import {MINUTE_MS} from '@contracts/time';
 import {fakeAudio, resetFakeAudio} from '@test/fakes/expoAudio';
@@ -126,6 +124,11 @@ describe('system integration', () => {
       title: 'Amazing Grace',
       artist: 'John Newton',
     });
+  });
+
+  test('names a prayer as a guided prayer on the lock screen', async () => {
+    await playTrack(PRAYER);
+    expect(getOutput().lockScreenMetadata.artist).toBe('Guided prayer');
   });
 
   test('removes the lock-screen controls on stop', async () => {
