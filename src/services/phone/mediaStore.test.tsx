@@ -2,6 +2,7 @@ import {createHash} from 'node:crypto';
 
 import {
   createFile,
+  Directory,
   File,
   listFilePaths,
   Paths,
@@ -56,6 +57,18 @@ function servePartialFile() {
   });
 }
 
+/** Makes call number `callNumber` of `prototype[methodName]` throw. */
+function injectFault(prototype, methodName, callNumber = 1) {
+  const method = prototype[methodName];
+  const spy = jest.spyOn(prototype, methodName);
+  spy.mockImplementation(function (...args) {
+    if (spy.mock.calls.length === callNumber) {
+      throw new Error(`${methodName} failed`);
+    }
+    return method.apply(this, args);
+  });
+}
+
 function downloadItem({
   signal = new AbortController().signal,
   onProgress = jest.fn(),
@@ -72,7 +85,10 @@ beforeEach(() => {
   store = createMediaStore(httpMediaSource);
 });
 
-afterEach(() => jest.useRealTimers());
+afterEach(() => {
+  jest.useRealTimers();
+  jest.restoreAllMocks();
+});
 
 describe('list', () => {
   it('returns the bundled catalog without a request', async () => {
@@ -94,6 +110,13 @@ describe('list', () => {
     await expect(
       refreshCatalog([{...ITEM, remotePath: '../SQLite/horeb.db'}]),
     ).rejects.toThrow('remotePath');
+    expect(await store.list()).toEqual([ITEM]);
+  });
+
+  it('keeps the saved catalog when the new one cannot be written', async () => {
+    await refreshCatalog([ITEM]);
+    injectFault(File.prototype, 'write');
+    await expect(refreshCatalog([])).rejects.toThrow('write failed');
     expect(await store.list()).toEqual([ITEM]);
   });
 
@@ -204,6 +227,16 @@ describe('download', () => {
     expect(listFilePaths()).toEqual(PATHS_BEFORE_DOWNLOAD);
   });
 
+  it('installs the file of a killed download on a retry', async () => {
+    const started = servePartialFile();
+    downloadItem();
+    await started;
+    store = createMediaStore(httpMediaSource);
+    serveFile(CONTENT);
+    await downloadItem();
+    expect(await store.localPath(ITEM.remotePath)).not.toBeNull();
+  });
+
   it('makes no request when the disk is nearly full', async () => {
     Paths.availableDiskSpace = ITEM.sizeBytes;
     await expect(downloadItem()).rejects.toMatchObject({reason: 'diskFull'});
@@ -226,6 +259,46 @@ describe('download', () => {
   });
 });
 
+describe.each([
+  ['creating the temporary directory', Directory.prototype, 'create', 1],
+  ['writing the temporary file', File.prototype, 'write', 1],
+  ['reading the file for its checksum', File.prototype, 'bytes', 1],
+  ['creating the media directory', Directory.prototype, 'create', 2],
+  ['writing the manifest', File.prototype, 'write', 2],
+  ['replacing the manifest', File.prototype, 'moveSync', 1],
+  ['creating the destination directory', Directory.prototype, 'create', 3],
+  ['moving the file into place', File.prototype, 'moveSync', 2],
+])('a fault in %s', (_step, prototype, methodName, callNumber) => {
+  let error;
+
+  beforeEach(async () => {
+    await refreshCatalog([ITEM]);
+    serveFile(CONTENT);
+    injectFault(prototype, methodName, callNumber);
+    error = await downloadItem().catch(reason => reason);
+  });
+
+  it('rejects with a DownloadError that names the cause', () => {
+    expect(error).toMatchObject({
+      name: 'DownloadError',
+      message: expect.stringContaining(`${methodName} failed`),
+    });
+  });
+
+  it('leaves no copy of the file', () => {
+    expect(listFilePaths().filter(path => !path.includes('.json'))).toEqual([]);
+  });
+
+  it('installs the file once on a retry', async () => {
+    await downloadItem();
+    expect(listFilePaths()).toEqual([
+      'document/media/catalog.json',
+      'document/media/installed.json',
+      'document/media/topics/nave.sqlite',
+    ]);
+  });
+});
+
 describe('an installed file', () => {
   const NEW_VERSION = {
     ...ITEM,
@@ -242,6 +315,14 @@ describe('an installed file', () => {
   it('has no local path after remove', async () => {
     await store.remove(ITEM.remotePath);
     expect(await store.localPath(ITEM.remotePath)).toBeNull();
+  });
+
+  it('stays installed when remove fails', async () => {
+    injectFault(File.prototype, 'delete');
+    await expect(store.remove(ITEM.remotePath)).rejects.toThrow(
+      'delete failed',
+    );
+    expect(await store.localPath(ITEM.remotePath)).not.toBeNull();
   });
 
   it('stays listed after the catalog drops it', async () => {
