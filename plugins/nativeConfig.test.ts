@@ -6,6 +6,8 @@ import path from 'node:path';
 import plist from '@expo/plist';
 import {AndroidConfig, XML} from 'expo/config-plugins';
 
+import {dependencies} from '../package.json';
+
 const ROOT_DIRECTORY = path.join(__dirname, '..');
 const PREBUILD_INPUTS = [
   'app.config.ts',
@@ -15,6 +17,7 @@ const PREBUILD_INPUTS = [
 ];
 const PREBUILD_TIMEOUT_MS = 300_000;
 const ANDROID_MAIN = 'android/app/src/main';
+const LIBRARY_MANIFEST_PATH = 'android/src/main/AndroidManifest.xml';
 
 let projectDirectory;
 let manifest;
@@ -23,6 +26,26 @@ let infoPlist;
 
 const resolveOutput = file => path.join(projectDirectory, file);
 const readOutput = file => fs.readFileSync(resolveOutput(file), 'utf8');
+
+/** Merges the manifests of the direct dependencies into the app's, as Gradle does. */
+async function listMergedPermissions() {
+  const libraryManifests = await Promise.all(
+    Object.keys(dependencies)
+      .map(name =>
+        resolveOutput(`node_modules/${name}/${LIBRARY_MANIFEST_PATH}`),
+      )
+      .filter(file => fs.existsSync(file))
+      .map(file => XML.parseXMLAsync(fs.readFileSync(file, 'utf8'))),
+  );
+  const elements = [manifest, ...libraryManifests].flatMap(
+    document => document.manifest['uses-permission'] ?? [],
+  );
+  const permissions = new Set(elements.map(({$}) => $['android:name']));
+  for (const {$} of elements) {
+    if ($['tools:node'] === 'remove') permissions.delete($['android:name']);
+  }
+  return [...permissions].sort();
+}
 
 beforeAll(async () => {
   projectDirectory = fs.mkdtempSync(path.join(tmpdir(), 'horeb-prebuild-'));
@@ -123,16 +146,18 @@ describe('the generated Android project', () => {
     expect(serviceTypes).toEqual(['mediaPlayback']);
   });
 
-  it('requests only permissions that the app uses', () => {
-    const requestedPermissions = manifest.manifest['uses-permission']
-      .filter(permission => permission.$['tools:node'] !== 'remove')
-      .map(permission => permission.$['android:name']);
-
-    expect(requestedPermissions.sort()).toEqual([
+  it('requests only permissions that the app uses, with those of its libraries', async () => {
+    expect(await listMergedPermissions()).toEqual([
+      'android.permission.ACCESS_NETWORK_STATE',
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.DETECT_SCREEN_CAPTURE',
       'android.permission.FOREGROUND_SERVICE',
       'android.permission.FOREGROUND_SERVICE_MEDIA_PLAYBACK',
       'android.permission.INTERNET',
       'android.permission.MODIFY_AUDIO_SETTINGS',
+      'android.permission.POST_NOTIFICATIONS',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+      'android.permission.SCHEDULE_EXACT_ALARM',
       'android.permission.USE_BIOMETRIC',
       'android.permission.USE_FINGERPRINT',
       'android.permission.VIBRATE',
