@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import {ActionQueue, MAX_QUEUE_LENGTH} from './ActionQueue';
+import {STALL_FAILURE_COUNT} from './sendOrder';
 import {ServerError} from './serverError';
 import {awaitRequest} from './timeout';
 
@@ -116,6 +117,91 @@ test('an action that keeps failing does not delay another category', async () =>
   await settlePromises();
 
   expect(await queue.submit(JOIN)).toMatchObject({status: 'sent'});
+});
+
+describe('an action that fails with a retryable error forever', () => {
+  function createFailingQueue(failingAction) {
+    const result = createQueue();
+    result.send.mockImplementation(async ({request}) => {
+      if (JSON.stringify(request) === JSON.stringify(failingAction.request)) {
+        throw new ServerError('network');
+      }
+    });
+    return result;
+  }
+  const listQueuedActions = queue =>
+    queue.store.getState().map(({action}) => action);
+
+  test('lets the later actions of its category pass, and stays queued', async () => {
+    const {queue} = createFailingQueue(FIRST);
+    await Promise.all(
+      [FIRST, SECOND, THIRD].map(action => queue.enqueue(action)),
+    );
+    await jest.advanceTimersByTimeAsync(10_000);
+
+    expect(listQueuedActions(queue)).toEqual([FIRST]);
+  });
+
+  test('is sent once the server accepts it', async () => {
+    const {queue, send, onOutcome} = createFailingQueue(FIRST);
+    await queue.enqueue(FIRST);
+    await jest.advanceTimersByTimeAsync(600_000);
+    send.mockResolvedValue(undefined);
+    await jest.runAllTimersAsync();
+
+    expect(onOutcome.mock.calls).toMatchObject([
+      [{action: FIRST, result: {status: 'sent'}}],
+    ]);
+  });
+
+  test('counts its failures across restarts', async () => {
+    const {queue} = createQueue({isRunning: false});
+    await Promise.all([queue.enqueue(FIRST), queue.enqueue(SECOND)]);
+    let restartedQueue;
+    for (let index = 0; index < STALL_FAILURE_COUNT; index += 1) {
+      restartedQueue = createFailingQueue(FIRST).queue;
+      await settlePromises();
+      restartedQueue.stop();
+    }
+
+    expect(listQueuedActions(restartedQueue)).toEqual([FIRST]);
+  });
+
+  test('cannot undo an action that overtook it', async () => {
+    const [enableSharing, disableSharing] = [true, false].map(shareInFeed => ({
+      type: 'updateProfile',
+      request: {country: null, shareInFeed},
+    }));
+    const {queue} = createFailingQueue(enableSharing);
+    await queue.enqueue(enableSharing);
+    await queue.enqueue(disableSharing);
+    await jest.advanceTimersByTimeAsync(10_000);
+
+    expect(listQueuedActions(queue)).toEqual([]);
+  });
+
+  test('ends the wait of submit, also under contention', async () => {
+    const {queue, send} = createQueue();
+    send.mockRejectedValue(new ServerError('contention'));
+    const result = queue.submit(JOIN);
+    await jest.advanceTimersByTimeAsync(10_000);
+
+    expect(await result).toEqual({status: 'pending'});
+  });
+
+  test('delays another category by one attempt, however many have stalled', async () => {
+    const entries = [FIRST, SECOND, JOIN].map(action => ({
+      key: null,
+      action,
+      failureCount: STALL_FAILURE_COUNT,
+    }));
+    await AsyncStorage.setItem('actionQueue:user-a', JSON.stringify(entries));
+    const {send, getSentActions} = createQueue();
+    send.mockRejectedValue(new ServerError('timeout'));
+    await settlePromises();
+
+    expect(getSentActions()).toEqual([FIRST, JOIN, SECOND]);
+  });
 });
 
 test('submit returns pending after the first timeout in any category', async () => {

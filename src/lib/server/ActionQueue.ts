@@ -2,7 +2,6 @@ import {Mutex} from 'async-mutex';
 import {createStore} from 'zustand/vanilla';
 
 import {
-  ACTION_CATEGORIES,
   actionSchema,
   isOutcomeOfType,
   type Action,
@@ -13,11 +12,14 @@ import {
 } from './actions';
 import {getBackoffDelayMs} from './backoff';
 import {readQueue, writeQueue, type QueueEntry} from './queueStorage';
+import {rebaseEntries} from './rebaseEntries';
 import {
-  ServerError,
-  toServerError,
-  type ServerErrorReason,
-} from './serverError';
+  findNextEntry,
+  isStalled,
+  listCategoryFailures,
+  type Failure,
+} from './sendOrder';
+import {ServerError, toServerError} from './serverError';
 
 export const MAX_QUEUE_LENGTH = 200;
 
@@ -33,13 +35,6 @@ type SubmitResult<Type extends ActionType> =
 type Send = (action: Action) => Promise<ActionResponse<ActionType>>;
 /** Receives null when the wait ends without an outcome. */
 type Waiter = (outcome: ActionOutcome | null) => void;
-
-/** The reason of the retryable failure, by action category. */
-type Failures = Map<string, ServerErrorReason>;
-
-function getCategory({action}: QueueEntry): string {
-  return ACTION_CATEGORIES[action.type];
-}
 
 /** One user's unsent actions. It stores each before sending it, and sends one at a time. */
 export class ActionQueue {
@@ -125,7 +120,6 @@ export class ActionQueue {
       }
       return [...keptEntries, entry];
     });
-    this.releaseWaiters(queued => queued.key === key);
     return entry;
   }
 
@@ -135,6 +129,7 @@ export class ActionQueue {
       const entries = update(this.store.getState());
       await writeQueue(this.userId, entries);
       this.store.setState(entries, true);
+      this.releaseWaiters(queued => !entries.includes(queued));
     });
   }
 
@@ -144,20 +139,23 @@ export class ActionQueue {
     }
     this.isFlushing = true;
     clearTimeout(this.retryTimeoutId);
-    const failures: Failures = new Map();
+    const failures: Failure[] = [];
     try {
       await this.load();
-      let entry = this.findNextEntry(failures);
-      while (entry) {
+      let entry = findNextEntry(this.store.getState(), failures);
+      while (entry && this.isRunning) {
         await this.attemptEntry(entry, failures);
-        entry = this.findNextEntry(failures);
+        entry = findNextEntry(this.store.getState(), failures);
       }
-      if (failures.size === 0) {
+      if (failures.length === 0) {
         this.retryCount = 0;
         return;
       }
       this.releaseWaiters(
-        queued => failures.get(getCategory(queued)) !== 'contention',
+        queued =>
+          isStalled(queued) ||
+          listCategoryFailures(queued, failures).at(-1)?.reason !==
+            'contention',
       );
       this.scheduleRetry();
     } catch {
@@ -168,22 +166,20 @@ export class ActionQueue {
     }
   }
 
-  /** Returns the oldest entry whose category has not failed in this flush. */
-  private findNextEntry(failures: Failures): QueueEntry | undefined {
-    return this.isRunning
-      ? this.store.getState().find(entry => !failures.has(getCategory(entry)))
-      : undefined;
-  }
-
-  private async attemptEntry(entry: QueueEntry, failures: Failures) {
+  private async attemptEntry(entry: QueueEntry, failures: Failure[]) {
     try {
       await this.processEntry(entry);
     } catch (error) {
       const {reason} = toServerError(error);
-      failures.set(getCategory(entry), reason);
+      failures.push({entry, reason});
       // Otherwise a form would wait through one timeout per category.
       if (reason === 'timeout') {
         this.releaseWaiters();
+      }
+      if (!isStalled(entry)) {
+        // In place, because `waiters` and `failures` hold the entry. An unstored count only delays the stall.
+        entry.failureCount = (entry.failureCount ?? 0) + 1;
+        await this.updateEntries(entries => entries).catch(() => undefined);
       }
     }
   }
@@ -200,9 +196,16 @@ export class ActionQueue {
     this.waiters.delete(entry);
     waiter?.(outcome);
     this.listeners.forEach(listener => listener(outcome));
-    await this.updateEntries(entries =>
-      entries.filter(queued => queued !== entry),
-    );
+    await this.updateEntries(entries => {
+      const index = entries.indexOf(entry);
+      // A newer action with the same key may have removed `entry` in flight.
+      return index === -1
+        ? entries
+        : [
+            ...rebaseEntries(entries.slice(0, index), outcome),
+            ...entries.slice(index + 1),
+          ];
+    });
   }
 
   private async requestResult(

@@ -25,7 +25,7 @@ export type ActionType = keyof typeof REQUEST_SCHEMAS;
 type WriteType = 'pray' | 'report' | 'updateProfile';
 
 /**
- * Actions of one category are sent in order, and never wait for a retry in another.
+ * Actions of one category are sent in order, until one stalls, and never wait for a retry in another.
  * Presence belongs with the profile, because a post needs its `shareInFeed`.
  */
 export const ACTION_CATEGORIES = {

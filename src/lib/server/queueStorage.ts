@@ -8,6 +8,8 @@ const queueEntrySchema = z.object({
   /** A new entry replaces the queued one with the same key. */
   key: z.string().nullable(),
   action: actionSchema,
+  /** Retryable failures, stored so that short app sessions add up. Absent before the first. */
+  failureCount: z.int().optional(),
 });
 export type QueueEntry = z.infer<typeof queueEntrySchema>;
 

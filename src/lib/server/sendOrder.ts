@@ -1,0 +1,44 @@
+import {ACTION_CATEGORIES} from './actions';
+import type {QueueEntry} from './queueStorage';
+import type {ServerErrorReason} from './serverError';
+
+/** After this many retryable failures, an entry no longer blocks the later ones of its category. */
+export const STALL_FAILURE_COUNT = 3;
+
+/** A retryable failure in the current flush. */
+export interface Failure {
+  entry: QueueEntry;
+  reason: ServerErrorReason;
+}
+
+export function isStalled({failureCount = 0}: QueueEntry): boolean {
+  return failureCount >= STALL_FAILURE_COUNT;
+}
+
+export function listCategoryFailures(
+  {action}: QueueEntry,
+  failures: Failure[],
+): Failure[] {
+  return failures.filter(
+    ({entry}) =>
+      ACTION_CATEGORIES[entry.action.type] === ACTION_CATEGORIES[action.type],
+  );
+}
+
+/**
+ * Returns the oldest entry that has not failed in this flush and is not blocked. A category
+ * without failures goes first, so that it never waits through the timeouts of stalled entries.
+ */
+export function findNextEntry(
+  entries: QueueEntry[],
+  failures: Failure[],
+): QueueEntry | undefined {
+  return (
+    entries.find(entry => listCategoryFailures(entry, failures).length === 0) ??
+    entries.find(entry =>
+      listCategoryFailures(entry, failures).every(
+        failure => failure.entry !== entry && isStalled(failure.entry),
+      ),
+    )
+  );
+}
