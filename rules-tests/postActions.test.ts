@@ -36,8 +36,8 @@ function sendWrite(client, {path, data}) {
   return setDoc(doc(client, path), data);
 }
 
-async function insertPost(userId = 'author') {
-  const post = createPostData({userId});
+async function insertPost(userId = 'author', hidden = false) {
+  const post = createPostData({userId, hidden});
   await insertDocuments({[`feedPosts/${post.id}`]: post});
   return post.id;
 }
@@ -89,6 +89,20 @@ describe.each([
   testAccess('update', [], client =>
     updateDoc(doc(client, stored.path), {[timeField]: serverTimestamp()}),
   );
+  testAccess('update without a change', ['owner'], client =>
+    updateDoc(doc(client, stored.path), {postId: stored.data.postId}),
+  );
+  testAccess('update a missing document', [], client =>
+    updateDoc(doc(client, createWrite(unusedPostId, 'owner').path), {
+      postId: unusedPostId,
+    }),
+  );
+  testAccess('take over the document', [], (client, role) =>
+    updateDoc(doc(client, stored.path), {
+      [userField]: role,
+      postId: unusedPostId,
+    }),
+  );
   testAccess('delete', [], client => deleteDoc(doc(client, stored.path)));
 
   test.each([
@@ -121,6 +135,18 @@ describe.each([
       sendWrite(getClient('unknown'), createWrite(unusedPostId, 'unknown')),
     );
   });
+});
+
+test('denies a pray for a hidden post', async () => {
+  const postId = await insertPost('author', true);
+  await assertFails(sendWrite(getClient('owner'), createPray(postId, 'owner')));
+});
+
+test('allows a report on a hidden post, whose review needs every reason', async () => {
+  const postId = await insertPost('author', true);
+  await assertSucceeds(
+    sendWrite(getClient('owner'), createReport(postId, 'owner')),
+  );
 });
 
 test.each(reportReasonSchema.options)(

@@ -196,6 +196,7 @@ export const account = {
     too_many_attempts: 'Too many attempts. Wait a few minutes and try again.',
     rate_limited: 'You’ve done that too often. Please try again later.',
     permission_denied: 'You no longer have access to this.',
+    post_unavailable: 'That post is no longer in the feed.',
     sign_in_required: 'Please sign in again.',
     recent_sign_in_required: 'Please enter your password again.',
     profile_required:

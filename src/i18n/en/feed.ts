@@ -103,6 +103,10 @@ export const feed = {
     submit: 'Send report',
     done: 'Thank you. You won’t see this post again.',
   },
+  refused: {
+    pray: 'We couldn’t tell them that you prayed. {{cause}}',
+    report: 'Your report could not be sent. {{cause}}',
+  },
   presence: {
     refused: 'Your fast could not be shared. {{cause}}',
     messageRejected:

@@ -86,13 +86,13 @@ describe.each(['request', 'response'])(
 
     test('pray is stored once', async () => {
       const post = await insertPost();
-      await deliverAction('pray', {postId: post.id});
+      await expectSent('pray', {postId: post.id});
       expect(await countDocuments('prays', 'postId', post.id)).toBe(1);
     });
 
     test('report is stored once', async () => {
       const post = await insertPost();
-      await deliverAction('report', {postId: post.id, reason: 'spam'});
+      await expectSent('report', {postId: post.id, reason: 'spam'});
       expect(await countDocuments('reports', 'postId', post.id)).toBe(1);
     });
 

@@ -1,4 +1,4 @@
-import {doc, serverTimestamp, setDoc, updateDoc} from 'firebase/firestore';
+import {doc, serverTimestamp, updateDoc} from 'firebase/firestore';
 
 import {COLLECTIONS} from '@contracts/collections';
 import {createPrayWrite, createReportWrite} from '@contracts/feed';
@@ -8,6 +8,7 @@ import type {Action, ActionResponse, ActionType} from './actions';
 import {callFunction} from './callFunction';
 import type {Connect} from './connection';
 import {awaitRequest} from './timeout';
+import {writePostAction} from './writePostAction';
 
 /** Sends `action` once. Firestore writes stay pending offline, so they need the timeout too. */
 export async function sendAction(
@@ -16,17 +17,16 @@ export async function sendAction(
 ): Promise<ActionResponse<ActionType>> {
   const {userId, firestore, functions} = await awaitRequest(connect());
   switch (type) {
-    case 'pray': {
-      const write = createPrayWrite({...request, userId}, serverTimestamp());
-      return awaitRequest(setDoc(doc(firestore, write.path), write.data));
-    }
-    case 'report': {
-      const write = createReportWrite(
-        {...request, reporterId: userId},
-        serverTimestamp(),
+    case 'pray':
+      return writePostAction(
+        firestore,
+        createPrayWrite({...request, userId}, serverTimestamp()),
       );
-      return awaitRequest(setDoc(doc(firestore, write.path), write.data));
-    }
+    case 'report':
+      return writePostAction(
+        firestore,
+        createReportWrite({...request, reporterId: userId}, serverTimestamp()),
+      );
     case 'updateProfile':
       return awaitRequest(
         updateDoc(

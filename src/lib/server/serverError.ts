@@ -11,6 +11,7 @@ export type ServerErrorReason =
   | 'network'
   | 'timeout'
   | 'permission_denied'
+  | 'post_unavailable'
   | 'queue_full'
   | 'invalid_credentials'
   | 'invalid_email'

@@ -1,56 +1,25 @@
-import {
-  queryOptions,
-  useMutation,
-  useQuery,
-  useQueryClient,
-} from '@tanstack/react-query';
+import {useMutation, useQuery} from '@tanstack/react-query';
 import {useCallback} from 'react';
-import {z} from 'zod';
 
 import {useToast} from '@/components/Toast';
 import {useActionQueue} from '@/features/account/useActionQueue';
 import {useErrorMessage} from '@/features/account/useErrorMessage';
 import {useLiveDocuments} from '@/features/account/useLiveDocuments';
 import type {Action} from '@/lib/server/actions';
-import {
-  readCachedDocuments,
-  saveCachedDocuments,
-} from '@/lib/server/serverCache';
 import {ServerError} from '@/lib/server/serverError';
-import {useServices} from '@/services/ServicesContext';
-import {useStorage} from '@/services/storage';
 import {praySchema, type FeedPost, type ReportReason} from '@contracts/feed';
 
 import {FEED_PAGE_SIZE} from './feedPages';
 import {createPraysQuery} from './feedQuery';
+import {useActionRecords} from './useActionRecords';
 
-const MAX_RECORD_COUNT = 500;
-
-const actionRecordSchema = z.object({
-  type: z.enum(['pray', 'report']),
-  postId: z.string(),
-  /** The post's count just before the action. */
-  prayCount: z.int(),
-});
-
-/** The prays and reports made on this phone. Like the saved feed, they last until sign-out. */
-function useActionRecords(userId: string) {
-  const {clock} = useServices();
-  const {database} = useStorage();
-  const queryClient = useQueryClient();
+/** Returns a function that queues a pray or report, then records it. */
+function useSendAction(userId: string) {
   const queue = useActionQueue();
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();
-  const address = {userId, cacheKey: 'postActions'};
-  const recordsQuery = queryOptions({
-    queryKey: [address],
-    queryFn: async () =>
-      (await readCachedDocuments(database, address, actionRecordSchema))
-        ?.documents ?? [],
-  });
-  const {data: records = []} = useQuery(recordsQuery);
-
-  const {mutate: sendAction} = useMutation({
+  const {addRecord} = useActionRecords(userId);
+  return useMutation({
     mutationFn: async ({
       action,
       post,
@@ -58,21 +27,9 @@ function useActionRecords(userId: string) {
       action: Action<'pray' | 'report'>;
       post: FeedPost;
     }) => {
-      const record = {
-        type: action.type,
-        postId: post.id,
-        prayCount: post.prayCount,
-      };
-      await queryClient.ensureQueryData(recordsQuery);
-      await queue.enqueue(action, {key: `${action.type}:${post.id}`});
-      const documents = queryClient.setQueryData(
-        recordsQuery.queryKey,
-        (previous = []) => [record, ...previous].slice(0, MAX_RECORD_COUNT),
-      );
-      await saveCachedDocuments(database, address, {
-        documents: documents ?? [],
-        updatedAt: clock.getNow(),
-      });
+      const {type} = action;
+      await queue.enqueue(action, {key: `${type}:${post.id}`});
+      await addRecord({type, postId: post.id, prayCount: post.prayCount});
     },
     meta: {isErrorHandled: error => error instanceof ServerError},
     onError: error => {
@@ -80,13 +37,13 @@ function useActionRecords(userId: string) {
         showToast({message: getErrorMessage(error.reason), isError: true});
       }
     },
-  });
-  return {records, sendAction};
+  }).mutate;
 }
 
 /** The member's prays and reports on `posts`. Both show at once and are sent through the queue. */
 export function usePostActions(userId: string, posts: FeedPost[]) {
-  const {records, sendAction} = useActionRecords(userId);
+  const sendAction = useSendAction(userId);
+  const {data: records = []} = useQuery(useActionRecords(userId).recordsQuery);
   const postIds = posts.slice(0, FEED_PAGE_SIZE).map(({id}) => id);
   // Adds the prays made on another phone or before a sign-out.
   const {documents: serverPrays = []} = useLiveDocuments({
