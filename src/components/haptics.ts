@@ -1,7 +1,11 @@
 import * as Haptics from 'expo-haptics';
+import {Platform} from 'react-native';
 
 export function playSelectionHaptic(): void {
-  void Haptics.selectionAsync();
+  // On Android, selectionAsync runs the vibrator even with the system's touch feedback off.
+  void (Platform.OS === 'android'
+    ? Haptics.performAndroidHapticsAsync(Haptics.AndroidHaptics.Clock_Tick)
+    : Haptics.selectionAsync());
 }
 
 export function playSuccessHaptic(): void {

@@ -33,6 +33,13 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({x: 0, y: 0, width: 390, height: 80}),
 }));
 
+// Expo's preset lacks the native method behind performAndroidHapticsAsync.
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  selectionAsync: jest.fn(),
+  performAndroidHapticsAsync: jest.fn(),
+}));
+
 jest.mock('expo-splash-screen', () => ({hide: jest.fn()}));
 
 jest.mock('expo-audio', () => require('../fakes/expoAudio'));
