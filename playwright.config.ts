@@ -38,7 +38,6 @@ export default defineConfig({
     command: `expo start dev --localhost --port ${port}`,
     env: {
       CI: '1',
-      EXPO_PUBLIC_SUPPORT_EMAIL: 'support@example.com',
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
       EXPO_UNSTABLE_HEADLESS: '1',

@@ -14,7 +14,6 @@ runMain(async () => {
     return await runCommand(
       ['expo', 'start', 'dev', ...process.argv.slice(2)],
       {
-        EXPO_PUBLIC_SUPPORT_EMAIL: 'support@example.com',
         // Offline mode needs neither internet nor an Expo account. EXPO_OFFLINE=0 turns it off.
         EXPO_OFFLINE: process.env.EXPO_OFFLINE ?? '1',
         // Without a terminal nobody can open React Native DevTools, so skip its download.

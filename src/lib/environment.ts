@@ -56,3 +56,17 @@ export function getSupportEmail(): string {
     'an e-mail address',
   );
 }
+
+/** Returns who is legally responsible for users' data, as the privacy policy states it. */
+export function getOperator() {
+  return {
+    name: parseVariable(
+      'EXPO_PUBLIC_OPERATOR_NAME',
+      process.env.EXPO_PUBLIC_OPERATOR_NAME,
+    ),
+    address: parseVariable(
+      'EXPO_PUBLIC_OPERATOR_ADDRESS',
+      process.env.EXPO_PUBLIC_OPERATOR_ADDRESS,
+    ),
+  };
+}

@@ -13,6 +13,9 @@ const NOW = parseLocalTimestamp('2027-01-10 10:00');
 let services;
 
 beforeEach(() => {
+  process.env.EXPO_PUBLIC_OPERATOR_NAME = 'Test operator';
+  process.env.EXPO_PUBLIC_OPERATOR_ADDRESS = 'Test address';
+  process.env.EXPO_PUBLIC_SUPPORT_EMAIL = 'support@example.com';
   services = createTestServices({now: NOW});
   services.pushService.setPermission('granted');
 });
@@ -101,4 +104,12 @@ test.each([
   await pressControl(rowName);
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test('the privacy policy states the operator of the release settings', async () => {
+  await renderApp({url: '/settings/privacy', services});
+
+  expect(await screen.findByText(/run by Test operator,/)).toBeOnTheScreen();
+  expect(screen.getByText('Test address')).toBeOnTheScreen();
+  expect(screen.getByText(/^Write to support@example.com/)).toBeOnTheScreen();
 });

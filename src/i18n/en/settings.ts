@@ -103,6 +103,14 @@ export const settings = {
         'Delete account removes your sign-in, profile, posts, prayers, reports and memberships from the server. A marker with your account’s ID is kept for a day to finish the job. What is on your phone stays until you erase it.',
       ],
     },
+    operator: {
+      title: 'Who we are',
+      paragraphs: [
+        'Horeb is run by {{name}}, who is responsible for the data described here.',
+        '{{address}}',
+        'Write to {{email}} with any question about your data.',
+      ],
+    },
   },
   credits: {
     eyebrow: 'With thanks',

@@ -9,6 +9,7 @@ import {Screen} from '@/components/Screen';
 import {ScreenHeader} from '@/components/ScreenHeader';
 import {ThemedText} from '@/components/ThemedText';
 import {useContactSupport} from '@/features/account/useContactSupport';
+import {getOperator, getSupportEmail} from '@/lib/environment';
 import {SPACING} from '@/styles/tokens';
 
 const TOPICS = [
@@ -18,11 +19,13 @@ const TOPICS = [
   {key: 'others', icon: 'people', tone: 'amber'},
   {key: 'permissions', icon: 'key', tone: 'sky'},
   {key: 'control', icon: 'trash', tone: 'rose'},
+  {key: 'operator', icon: 'business', tone: 'primary'},
 ] as const;
 
 export function PrivacyScreen() {
   const {t} = useTranslation('settings');
   const contactSupport = useContactSupport();
+  const contactDetails = {...getOperator(), email: getSupportEmail()};
   return (
     <Screen
       header={
@@ -46,16 +49,17 @@ export function PrivacyScreen() {
               {t(`privacy.${key}.title`)}
             </ThemedText>
           </Row>
-          {t(`privacy.${key}.paragraphs`, {returnObjects: true}).map(
-            paragraph => (
-              <ThemedText
-                key={paragraph}
-                variant="bodySmall"
-                color="textSecondary">
-                {paragraph}
-              </ThemedText>
-            ),
-          )}
+          {t(`privacy.${key}.paragraphs`, {
+            returnObjects: true,
+            ...contactDetails,
+          }).map(paragraph => (
+            <ThemedText
+              key={paragraph}
+              variant="bodySmall"
+              color="textSecondary">
+              {paragraph}
+            </ThemedText>
+          ))}
         </Card>
       ))}
       <Button
