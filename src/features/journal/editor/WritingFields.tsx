@@ -15,6 +15,9 @@ import {TEXT_REQUIRED, type EditorControl} from './editorForm';
 import {useVisibleCaret} from './useVisibleCaret';
 
 const COUNTER_THRESHOLD = 0.9;
+/** Three lines at the default font scale. A taller title scrolls, which leaves room for the body. */
+const MAX_TITLE_HEIGHT = 104;
+const LINE_BREAK_PATTERN = /[\r\n]+/g;
 
 /** Shows a counter near `maxLength`, and an error beyond it. The inputs never cut text. */
 function LengthNotice({text, maxLength}: {text: string; maxLength: number}) {
@@ -68,12 +71,16 @@ export function WritingFields({control, isAutoFocused}: WritingFieldsProps) {
         aria-label={t('editor.titleField')}
         placeholder={t('editor.titleField')}
         maxFontSizeMultiplier={1.4}
+        multiline
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => caretProps.ref.current?.focus()}
         autoComplete="off"
         value={title.value}
-        onChangeText={title.onChange}
+        // The return key submits, but pasted text can hold line breaks.
+        onChangeText={text =>
+          title.onChange(text.replace(LINE_BREAK_PATTERN, ' '))
+        }
         style={[styles.column, styles.input, styles.title]}
       />
       <Column style={styles.column}>
@@ -108,7 +115,12 @@ const useStyles = createThemedStyles(({colors}) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  title: {...TEXT_VARIANTS.heading, lineHeight: undefined, minHeight: 48},
+  title: {
+    ...TEXT_VARIANTS.heading,
+    maxHeight: MAX_TITLE_HEIGHT,
+    paddingVertical: 10,
+    textAlignVertical: 'top',
+  },
   body: {
     ...TEXT_VARIANTS.scripture,
     flex: 1,

@@ -46,6 +46,17 @@ test('saves the prompt, passage and type of the route', async () => {
   });
 });
 
+test('the title wraps', async () => {
+  await openEditor();
+  expect(await screen.findByLabelText('Title')).toHaveProp('multiline', true);
+});
+
+test('a line break pasted into the title becomes a space', async () => {
+  const services = await openEditor();
+  await fillField('Title', 'For a\r\nquiet heart');
+  expect(await saveEntry(services)).toMatchObject({title: 'For a quiet heart'});
+});
+
 test('ignores invalid route parameters', async () => {
   const services = await renderApp({
     url: '/entry/new?promptId=x&reference=John.99&type=poem',
