@@ -33,6 +33,14 @@ test.each([
   ['CRLF line ends', `${INDENTED_TEXT}\n`.replaceAll('\n', '\r\n')],
   ['CR line ends', INDENTED_TEXT.replaceAll('\n', '\r')],
   ['decomposed accents', JSON_TEXT.normalize('NFD')],
+  [
+    'a space in exportedAt',
+    replaceFields({exportedAt: '2027-01-09 17:00:00Z'}),
+  ],
+  [
+    'a compact offset in exportedAt',
+    replaceFields({exportedAt: '2027-01-09T18:00:00+0100'}),
+  ],
 ])('parses the same with %s', (_description, text) => {
   expect(parseBackup(text)).toEqual(parseBackup(JSON_TEXT));
 });
@@ -41,6 +49,8 @@ test.each([
   ['empty', ' \n'],
   ['damaged', JSON_TEXT.slice(0, -40)],
   ['damaged', replaceFields({tables: {fasts: []}})],
+  ['damaged', replaceFields({version: '1'})],
+  ['damaged', replaceFields({exportedAt: 'yesterday'})],
   ['foreign', '{"version": 1, "notes": []}'],
   ['foreign', '[]'],
   ['foreign', 'date,mood\n2027-01-01,3'],

@@ -1,3 +1,4 @@
+import {parseISO} from 'date-fns/parseISO';
 import {z} from 'zod';
 
 import type {UserProfile} from '@contracts/profile';
@@ -14,13 +15,18 @@ const BYTE_ORDER_MARK_PATTERN = /^\uFEFF/;
 /** What a UTF-8 decoder puts in place of the bytes of another encoding. */
 const REPLACEMENT_CHARACTER = '\uFFFD';
 
-const headerSchema = z.object({
-  format: z.literal(FORMAT),
-  version: z.int().positive(),
-});
+const formatSchema = z.object({format: z.literal(FORMAT)});
+const versionSchema = z.object({version: z.int().positive()});
+
+/** Accepts any ISO 8601 spelling of a time, and returns the one that `Date.parse` always reads. */
+const isoTimeSchema = z
+  .string()
+  .transform(text => parseISO(text))
+  .pipe(z.date())
+  .transform(date => date.toISOString());
 
 const backupSchema = z.object({
-  exportedAt: z.iso.datetime({offset: true}),
+  exportedAt: isoTimeSchema,
   hasPrivateText: z.boolean(),
   preferences: z.record(z.string(), z.unknown()),
   tables: tablesSchema,
@@ -98,10 +104,11 @@ function getSchemaProblem(error: z.ZodError): FileProblem {
 /** Throws a BackupFileError unless the whole of `text` is valid. */
 export function parseBackup(text: string): Backup {
   const value = parseJson(text);
-  const header = headerSchema.safeParse(value).data;
-  if (!header) throw new BackupFileError({reason: 'foreign'});
-  if (header.version > VERSION)
-    throw new BackupFileError({reason: 'newerVersion'});
+  if (!formatSchema.safeParse(value).success)
+    throw new BackupFileError({reason: 'foreign'});
+  const version = versionSchema.safeParse(value).data?.version;
+  if (!version) throw new BackupFileError({reason: 'damaged'});
+  if (version > VERSION) throw new BackupFileError({reason: 'newerVersion'});
   if (text.includes(REPLACEMENT_CHARACTER))
     throw new BackupFileError({reason: 'encoding'});
   const result = backupSchema.safeParse(value);
