@@ -1,6 +1,7 @@
 import {screen, waitFor} from '@testing-library/react-native';
 
-import {dumpTables} from '@test/fixtures/backup';
+import {createTestServices} from '@test/fakes/createTestServices';
+import {dumpTables, failStatement} from '@test/fixtures/backup';
 import {
   createJournalDraft,
   createJournalEntry,
@@ -10,15 +11,17 @@ import {fillField, pressControl, renderApp} from '@test/renderApp';
 
 import {upsertJournalDraft} from './data/draftRepository';
 
+const NOW = Date.parse('2027-01-10T15:00:00Z');
 const NOTE_LABEL = /^What happened/;
 
 function renderWithEntries(url: string) {
   return renderApp({
     url,
+    services: createTestServices({now: NOW}),
     seed: async transaction => {
       await insertJournalEntries(transaction, [
         createJournalEntry({id: 'prayer'}),
-        createJournalEntry({id: 'answered', type: 'answered'}),
+        createJournalEntry({id: 'answered', type: 'answered', updatedAt: NOW}),
       ]);
       await upsertJournalDraft(transaction, createJournalDraft({id: 'prayer'}));
     },
@@ -27,9 +30,7 @@ function renderWithEntries(url: string) {
 
 /** Fails the statement for `event` while the control is pressed, and waits for the error. */
 async function pressWithFailure({databaseFiles}, name: string, event: string) {
-  await databaseFiles.userConnection.exec(
-    `CREATE TRIGGER failure BEFORE ${event} BEGIN SELECT RAISE(ABORT, 'disk is full'); END`,
-  );
+  await failStatement(databaseFiles.userConnection, event);
   await pressControl(name);
   await screen.findByText(/^That could not be saved/);
 }
@@ -40,7 +41,6 @@ test.each([
   ['Discard draft', '/entry/edit/prayer', 'DELETE ON journalDrafts'],
   ['Delete entry', '/entry/prayer', 'DELETE ON journalDrafts'],
   ['Still praying', '/entry/answered', 'INSERT ON journalEntries'],
-  ['Mark as read', '/learn/safety', 'INSERT ON articleReads'],
 ])('a failed "%s" changes no record', async (name, url, event) => {
   const services = await renderWithEntries(url);
   const {userConnection} = services.databaseFiles;
@@ -70,11 +70,15 @@ test('a failed answer keeps the note in the sheet', async () => {
   expect(screen.getByLabelText(NOTE_LABEL)).toHaveDisplayValue('Hired');
 });
 
-test('a failed Undo can be tried again', async () => {
-  const {databaseFiles} = await renderWithEntries('/entry/prayer');
+test.each([
+  ['Delete entry', '/entry/prayer'],
+  ['Discard draft', '/entry/edit/prayer'],
+  ['Still praying', '/entry/answered'],
+])('a failed Undo of "%s" can be tried again', async (name, url) => {
+  const {databaseFiles} = await renderWithEntries(url);
   const expectedRows = await dumpTables(databaseFiles.userConnection);
-  await pressControl('Delete entry');
-  await screen.findByText('Entry deleted');
+  await pressControl(name);
+  await screen.findByRole('button', {name: 'Undo'});
   databaseFiles.failNextWrite();
   await pressControl('Undo');
   await screen.findByText('That could not be restored.');

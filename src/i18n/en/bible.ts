@@ -72,7 +72,7 @@ export const bible = {
     lineSpacing: 'Line spacing',
     lineSpacings: {compact: 'Compact', normal: 'Normal', relaxed: 'Relaxed'},
     theme: 'Theme',
-    themes: {system: 'System', paper: 'Paper', sepia: 'Sepia', night: 'Night'},
+    themes: {system: 'Auto', paper: 'Paper', sepia: 'Sepia', night: 'Night'},
     specimen: 'Aa',
     redLetters: 'Words of Jesus in red',
     keepAwake: 'Keep the screen on',
@@ -137,6 +137,7 @@ export const bible = {
     saved: 'Bookmark saved',
     remove: 'Remove bookmark',
     removed: 'Bookmark removed',
+    restoreFailed: 'That could not be restored.',
   },
   study: {
     verse: 'Verse',

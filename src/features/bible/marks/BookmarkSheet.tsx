@@ -9,6 +9,7 @@ import {Column} from '@/components/Layout';
 import {Sheet} from '@/components/Sheet';
 import {FormTextField} from '@/components/TextField';
 import {useToast} from '@/components/Toast';
+import {useUndoToast} from '@/components/useUndoToast';
 import {formatReference} from '@/lib/scripture/passage';
 import {useDatabaseMutation} from '@/services/storage';
 
@@ -30,7 +31,7 @@ export function BookmarkSheet({
   onClose,
   onChanged,
 }: BookmarkSheetProps) {
-  const {t} = useTranslation(['bible', 'common']);
+  const {t} = useTranslation('bible');
   const showToast = useToast();
   const isNew = typeof target === 'string';
   const [bookmark] = useState(() =>
@@ -48,16 +49,13 @@ export function BookmarkSheet({
       onChanged();
     },
   });
-  const restore = useDatabaseMutation(saveBookmark);
+  const showUndoToast = useUndoToast(saveBookmark, {
+    message: t('marks.removed'),
+    failureMessage: t('marks.restoreFailed'),
+  });
   const remove = useDatabaseMutation(deleteBookmark, {
     onSuccess: () => {
-      showToast({
-        message: t('marks.removed'),
-        action: {
-          label: t('common:undo'),
-          onPress: () => restore.mutate(bookmark),
-        },
-      });
+      showUndoToast(bookmark);
       onChanged();
     },
   });

@@ -63,3 +63,29 @@ test('a failed removal keeps the highlight', async () => {
   expect(await screen.findByText(/could not be saved/)).toBeVisible();
   expect(screen.getByText('Psalm 23:1–2')).toBeVisible();
 });
+
+test('a failed Undo of a bookmark can be tried again', async () => {
+  const {databaseFiles} = await openSavedVerses();
+  await pressControl('Edit the bookmark on Psalm 23:4');
+  await pressControl('Remove bookmark');
+  await screen.findByText('No bookmarks yet');
+  databaseFiles.failNextWrite();
+  await pressControl('Undo');
+
+  await pressControl('Try again');
+
+  expect(await screen.findByText('For the hard days')).toBeVisible();
+});
+
+test('a failed Undo of a highlight can be tried again', async () => {
+  const {databaseFiles} = await openSavedVerses();
+  await pressControl('Highlights', 'tab');
+  await pressControl('Remove the highlight on Psalm 23:1–2');
+  await screen.findByText('No highlights yet');
+  databaseFiles.failNextWrite();
+  await pressControl('Undo');
+
+  await pressControl('Try again');
+
+  expect(await screen.findByText('Psalm 23:1–2')).toBeVisible();
+});

@@ -9,7 +9,7 @@ import {Icon} from '@/components/Icon';
 import {QueryContent} from '@/components/QueryContent';
 import {ListScreen} from '@/components/Screen';
 import {ScreenHeader} from '@/components/ScreenHeader';
-import {useToast} from '@/components/Toast';
+import {useUndoToast} from '@/components/useUndoToast';
 import {formatReference} from '@/lib/scripture/passage';
 import {
   useDatabaseMutation,
@@ -98,23 +98,16 @@ function BookmarkList({header}: {header: ReactElement}) {
 }
 
 function HighlightList({header}: {header: ReactElement}) {
-  const {t} = useTranslation(['bible', 'common']);
-  const showToast = useToast();
+  const {t} = useTranslation('bible');
   const query = useDatabaseQuery(['highlightGroups'], listHighlightGroups);
-  const restore = useDatabaseMutation(saveHighlights);
+  const showUndoToast = useUndoToast(saveHighlights, {
+    message: t('marks.highlightRemoved'),
+    failureMessage: t('marks.restoreFailed'),
+  });
   const remove = useDatabaseMutation(
     (transaction, group: HighlightGroup, now) =>
       saveHighlights(transaction, {...group, color: null}, now),
-    {
-      onSuccess: (_result, group) =>
-        showToast({
-          message: t('marks.highlightRemoved'),
-          action: {
-            label: t('common:undo'),
-            onPress: () => restore.mutate(group),
-          },
-        }),
-    },
+    {onSuccess: (_result, group) => showUndoToast(group)},
   );
 
   function renderGroup(group: HighlightGroup) {

@@ -3,6 +3,7 @@ import {z} from 'zod';
 import {BOOKS, getBook} from '@/lib/scripture/books';
 import {parsePassage} from '@/lib/scripture/passage';
 import {createTextSchema} from '@contracts/text';
+import {epochMsSchema} from '@contracts/time';
 
 export const MAX_NOTE_LENGTH = 1000;
 /** The length of Psalm 119. */
@@ -19,8 +20,6 @@ export const HIGHLIGHT_COLORS = [
 
 export type HighlightColor = (typeof HIGHLIGHT_COLORS)[number];
 
-const timestampSchema = z.int().nonnegative();
-
 export const verseReferenceSchema = z
   .object({
     book: z.enum(BOOKS.map(book => book.id)),
@@ -35,8 +34,8 @@ export const verseReferenceSchema = z
 /** A row of `highlights`. */
 export const highlightSchema = verseReferenceSchema.safeExtend({
   color: z.enum(HIGHLIGHT_COLORS),
-  createdAt: timestampSchema,
-  updatedAt: timestampSchema,
+  createdAt: epochMsSchema,
+  updatedAt: epochMsSchema,
 });
 
 /** A row of `bookmarks`. */
@@ -46,8 +45,8 @@ export const bookmarkSchema = z.object({
     error: 'reference must be an OSIS passage',
   }),
   note: createTextSchema({max: MAX_NOTE_LENGTH}),
-  createdAt: timestampSchema,
-  updatedAt: timestampSchema,
+  createdAt: epochMsSchema,
+  updatedAt: epochMsSchema,
 });
 
 export type Highlight = z.infer<typeof highlightSchema>;

@@ -1,7 +1,7 @@
 import {keepPreviousData, useInfiniteQuery} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 
-import {useToast} from '@/components/Toast';
+import {useUndoToast} from '@/components/useUndoToast';
 import {findFast} from '@/features/fasting/data/fastQueries';
 import type {Fast} from '@/features/fasting/types';
 import type {SqlWriter} from '@/lib/database/types';
@@ -79,32 +79,16 @@ export function useUndoableDelete(
   deleteRecords: (transaction: SqlWriter) => Promise<EntryRecords>,
   message: string,
 ): () => void {
-  const {t} = useTranslation(['common', 'journal']);
-  const showToast = useToast();
-  const restoration = useDatabaseMutation(restoreEntryRecords, {
-    // `records` is the only copy of the text, so a failure must offer it again.
-    onError: (_error, records): void =>
-      showToast({
-        message: t('journal:restoreFailed'),
-        isError: true,
-        action: {
-          label: t('tryAgain'),
-          onPress: () => restoration.mutate(records),
-        },
-      }),
-    meta: {isErrorHandled: () => true},
+  const {t} = useTranslation('journal');
+  const showUndoToast = useUndoToast(restoreEntryRecords, {
+    message,
+    failureMessage: t('restoreFailed'),
   });
   return useDatabaseMutation(deleteRecords, {
     onSuccess: records => {
       // The second tap of a double tap deletes nothing, and must not replace the first one's Undo.
       if (records.entry || records.draft) {
-        showToast({
-          message,
-          action: {
-            label: t('undo'),
-            onPress: () => restoration.mutate(records),
-          },
-        });
+        showUndoToast(records);
       }
     },
   }).mutate;

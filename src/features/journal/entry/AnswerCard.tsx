@@ -5,7 +5,7 @@ import {Card} from '@/components/Card';
 import {Icon} from '@/components/Icon';
 import {Row} from '@/components/Layout';
 import {ThemedText} from '@/components/ThemedText';
-import {useToast} from '@/components/Toast';
+import {useUndoToast} from '@/components/useUndoToast';
 import {useFormatTimestamp} from '@/services/ClockProvider';
 import {useDatabaseMutation} from '@/services/storage';
 import {useTheme} from '@/styles/useTheme';
@@ -20,20 +20,15 @@ interface AnswerCardProps {
 }
 
 export function AnswerCard({entry, answeredAt, onEdit}: AnswerCardProps) {
-  const {t} = useTranslation(['journal', 'common']);
+  const {t} = useTranslation('journal');
   const {colors} = useTheme();
   const formatTimestamp = useFormatTimestamp();
-  const showToast = useToast();
-  const restoration = useDatabaseMutation(saveEntryAnswer);
+  const showUndoToast = useUndoToast(saveEntryAnswer, {
+    message: t('answer.unmarked'),
+    failureMessage: t('restoreFailed'),
+  });
   const removal = useDatabaseMutation(saveEntryAnswer, {
-    onSuccess: () =>
-      showToast({
-        message: t('answer.unmarked'),
-        action: {
-          label: t('common:undo'),
-          onPress: () => restoration.mutate(entry),
-        },
-      }),
+    onSuccess: () => showUndoToast(entry),
   });
   return (
     <Card
