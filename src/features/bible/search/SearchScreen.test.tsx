@@ -21,8 +21,8 @@ async function searchBible(text, services = createTestServices()) {
 }
 
 /** The count is the last query of a search. */
-async function searchAndWait(text) {
-  await searchBible(text);
+async function searchAndWait(text, services?) {
+  await searchBible(text, services);
   await screen.findByText(/^\d+ verses?$/);
 }
 
@@ -68,6 +68,19 @@ it('loads the next page at the end of the list', async () => {
   await searchAndWait('love');
 
   await act(async () => fireEvent(getList(), 'endReached'));
+
+  await waitFor(() => expect(getList().props.data).toHaveLength(100));
+});
+
+it('offers a retry when the next page fails', async () => {
+  const services = createTestServices();
+  await searchAndWait('love', services);
+  services.databaseFiles.setReadError(new Error('disk I/O error'));
+  await act(async () => fireEvent(getList(), 'endReached'));
+  await screen.findByText('This could not be loaded');
+  services.databaseFiles.setReadError(null);
+
+  await pressControl('Try again');
 
   await waitFor(() => expect(getList().props.data).toHaveLength(100));
 });

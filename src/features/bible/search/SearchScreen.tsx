@@ -12,6 +12,7 @@ import {EmptyContent} from '@/components/EmptyContent';
 import {Icon, IconTile} from '@/components/Icon';
 import {Column, Row} from '@/components/Layout';
 import {openPassage} from '@/components/openPassage';
+import {LoadError} from '@/components/QueryContent';
 import {ListScreen} from '@/components/Screen';
 import {ScreenHeader} from '@/components/ScreenHeader';
 import {SearchField} from '@/components/SearchField';
@@ -53,8 +54,14 @@ export function SearchScreen() {
   const [testament, setTestament] = useState<Testament | null>(null);
   const [text] = useDebounce(typedText.trim(), DEBOUNCE_MS);
   const {translationId, translation} = useChosenTranslation();
-  const {firstPageQuery, results, resultCount, isSettled, loadNextPage} =
-    useVerseSearch(translationId, {text, testament});
+  const {
+    firstPageQuery,
+    results,
+    resultCount,
+    isSettled,
+    hasNextPageFailed,
+    loadNextPage,
+  } = useVerseSearch(translationId, {text, testament});
   const [reference, referenceMessage] = useMemo(
     () =>
       text === ''
@@ -171,6 +178,9 @@ export function SearchScreen() {
         <BibleContent itemId={translationId} query={firstPageQuery}>
           {renderEmptyList}
         </BibleContent>
+      }
+      ListFooterComponent={
+        hasNextPageFailed ? <LoadError onRetry={loadNextPage} /> : null
       }
     />
   );

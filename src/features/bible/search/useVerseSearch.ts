@@ -58,6 +58,7 @@ export function useVerseSearch(
     results,
     resultCount: count?.status === 'ready' ? count.value : undefined,
     isSettled,
+    hasNextPageFailed: pagesQuery.isFetchNextPageError,
     loadNextPage: () => {
       if (pagesQuery.hasNextPage && !pagesQuery.isFetching) {
         void pagesQuery.fetchNextPage();
