@@ -1,11 +1,9 @@
 import {useTranslation} from 'react-i18next';
 
-import {Column} from '@/components/Layout';
-import {ProgressBar} from '@/components/ProgressBar';
+import {HeaderProgress} from '@/components/HeaderProgress';
 import {Screen} from '@/components/Screen';
 import {ScreenHeader} from '@/components/ScreenHeader';
 import {Section} from '@/components/Section';
-import {ThemedText} from '@/components/ThemedText';
 import {ARTICLES} from '@/content/articles/catalog';
 
 import {ArticleCard} from './ArticleCard';
@@ -17,28 +15,14 @@ export function LearnScreen() {
   const {t} = useTranslation('learn');
   const isArticleRead = useIsArticleRead();
   const readCount = ARTICLES.filter(({id}) => isArticleRead(id)).length;
-  const progressText = t('progress', {
-    readCount,
-    articleCount: ARTICLES.length,
-  });
   return (
     <Screen
       header={
         <ScreenHeader title={t('title')} eyebrow={t('eyebrow')} hasBackButton>
-          <Column gap="sm">
-            <ProgressBar
-              label={progressText}
-              fraction={readCount / ARTICLES.length}
-              color="ringProgress"
-              trackColor="headerControl"
-            />
-            <ThemedText
-              variant="caption"
-              color="onHeaderSecondary"
-              maxFontSizeMultiplier={1.3}>
-              {progressText}
-            </ThemedText>
-          </Column>
+          <HeaderProgress
+            label={t('progress', {readCount, articleCount: ARTICLES.length})}
+            fraction={readCount / ARTICLES.length}
+          />
         </ScreenHeader>
       }>
       {SECTIONS.map(section => (

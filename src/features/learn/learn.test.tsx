@@ -38,6 +38,28 @@ test('"Mark as unread" removes the marker', async () => {
   ).toBeOnTheScreen();
 });
 
+test('a failed "Mark as read" leaves the article unread', async () => {
+  const {databaseFiles} = await renderApp({url: '/learn/safety'});
+  databaseFiles.failNextWrite();
+
+  await pressControl('Mark as read');
+
+  await screen.findByText(/could not be saved/);
+  expect(screen.getByRole('button', {name: 'Mark as read'})).toBeOnTheScreen();
+});
+
+test('a failed "Mark as unread" keeps the marker', async () => {
+  const {databaseFiles} = await renderApp({url: '/learn/safety'});
+  await pressControl('Mark as read');
+  await screen.findByText('Read');
+  databaseFiles.failNextWrite();
+
+  await pressControl('Mark as unread');
+
+  await screen.findByText(/could not be saved/);
+  expect(screen.getByText('Read')).toBeOnTheScreen();
+});
+
 test('a link opens another article', async () => {
   await renderApp({url: '/learn/daniel-foods'});
   await pressControl('Fasting safely', 'link');

@@ -27,7 +27,7 @@ export function DayList({progress}: {progress: PlanProgress}) {
   const {plan, currentDay, doneDays} = progress;
   const openDay = useOpenDay(progress);
   const {mutate: changeDay} = useDatabaseMutation(setDayDone);
-  const [chosenPageIndex, setPageIndex] = useState<number>();
+  const [chosenPageIndex, setChosenPageIndex] = useState<number>();
 
   const dayCount = plan.days.length;
   const isPaged = dayCount > MAX_UNPAGED_DAY_COUNT;
@@ -43,7 +43,7 @@ export function DayList({progress}: {progress: PlanProgress}) {
 
   function checkDay(day: number, isDone: boolean) {
     // Keeps the page while `currentDay` moves to another one.
-    setPageIndex(pageIndex);
+    setChosenPageIndex(pageIndex);
     changeDay({plan, day, isDone});
   }
 
@@ -59,13 +59,13 @@ export function DayList({progress}: {progress: PlanProgress}) {
               label={t('earlierDays')}
               icon="chevron-back"
               isDisabled={firstDay === 1}
-              onPress={() => setPageIndex(pageIndex - 1)}
+              onPress={() => setChosenPageIndex(pageIndex - 1)}
             />
             <IconButton
               label={t('laterDays')}
               icon="chevron-forward"
               isDisabled={lastDay === dayCount}
-              onPress={() => setPageIndex(pageIndex + 1)}
+              onPress={() => setChosenPageIndex(pageIndex + 1)}
             />
           </>
         )}

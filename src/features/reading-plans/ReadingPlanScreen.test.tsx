@@ -130,6 +130,7 @@ it.each([
 it.each([
   ['Start this plan', 'button'],
   ['Day 1', 'checkbox'],
+  ['Mark day 1 as done', 'button'],
 ])('stays unstarted when "%s" cannot be saved', async (name, role) => {
   const {databaseFiles} = await openPlan('john', 0);
   databaseFiles.failNextWrite();
@@ -138,4 +139,14 @@ it.each([
 
   expect(await screen.findByText(/could not be saved/)).toBeVisible();
   expect(screen.getByRole('button', {name: 'Start this plan'})).toBeVisible();
+});
+
+it('opens the chapter with an error when the plan cannot be started', async () => {
+  const {databaseFiles} = await openPlan('john', 0);
+  databaseFiles.failNextWrite();
+
+  await pressControl('Read John 1');
+
+  expect(await screen.findByText(/could not be saved/)).toBeVisible();
+  expect(screen.getByLabelText('John 1, choose a chapter')).toBeVisible();
 });

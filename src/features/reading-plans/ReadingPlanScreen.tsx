@@ -4,10 +4,9 @@ import {useTranslation} from 'react-i18next';
 
 import {Button, IconButton} from '@/components/Button';
 import {useConfirm} from '@/components/Dialog';
-import {Column} from '@/components/Layout';
+import {HeaderProgress} from '@/components/HeaderProgress';
 import {MenuSheet} from '@/components/MenuSheet';
 import {NotFoundScreen} from '@/components/NotFoundScreen';
-import {ProgressBar} from '@/components/ProgressBar';
 import {QueryContent} from '@/components/QueryContent';
 import {Screen} from '@/components/Screen';
 import {ScreenHeader} from '@/components/ScreenHeader';
@@ -51,7 +50,7 @@ function PlanDetail({plan}: {plan: ReadingPlan}) {
           <ThemedText variant="bodySmall" color="onHeaderSecondary">
             {plan.summary}
           </ThemedText>
-          {startedProgress && <HeaderProgress progress={startedProgress} />}
+          {startedProgress && <DoneDays progress={startedProgress} />}
         </ScreenHeader>
       }
       footer={
@@ -79,24 +78,15 @@ function PlanDetail({plan}: {plan: ReadingPlan}) {
   );
 }
 
-function HeaderProgress({progress}: {progress: PlanProgress}) {
+function DoneDays({progress}: {progress: PlanProgress}) {
   const {t} = useTranslation('readingPlans');
   const doneCount = progress.doneDays.length;
   const dayCount = progress.plan.days.length;
-  const label = t('doneCount', {doneCount, dayCount});
   return (
-    <Column gap="sm">
-      <ProgressBar
-        label={label}
-        fraction={doneCount / dayCount}
-        height={8}
-        color="ringProgress"
-        trackColor="headerControl"
-      />
-      <ThemedText variant="label" color="onHeader">
-        {label}
-      </ThemedText>
-    </Column>
+    <HeaderProgress
+      label={t('doneCount', {doneCount, dayCount})}
+      fraction={doneCount / dayCount}
+    />
   );
 }
 

@@ -3,6 +3,7 @@ import {z} from 'zod';
 import {READING_PLANS, type ReadingPlan} from '@/content/readingPlans';
 import {loadLastReadTimes} from '@/features/bible/habit/chapterReads';
 import type {SqlReader, SqlWriter} from '@/lib/database/types';
+import {epochMsSchema} from '@contracts/time';
 
 import {
   getPlanProgress,
@@ -25,10 +26,10 @@ function isDoneDaysJson(json: string): boolean {
 
 export const readingPlanProgressRowSchema = z.object({
   planId: z.string().min(1).max(64),
-  startedAt: z.int().nonnegative(),
+  startedAt: epochMsSchema,
   /** A JSON array of day numbers. */
   doneDays: z.string().refine(isDoneDaysJson),
-  updatedAt: z.int().nonnegative(),
+  updatedAt: epochMsSchema,
 });
 
 type ProgressRow = z.infer<typeof readingPlanProgressRowSchema>;

@@ -45,7 +45,6 @@ export const readingPlans = {
     title: 'Today’s verse',
     open: 'Open {{reference}}',
     share: 'Share today’s verse',
-    shareText: '{{text}}\n\n{{reference}} ({{abbreviation}})',
     shareFailed: 'The verse could not be shared. Please try again.',
   },
   streak: {
@@ -55,8 +54,10 @@ export const readingPlans = {
     unit_one: 'day in a row',
     unit_other: 'days in a row',
     best: 'best streak',
-    dayTotal: 'reading days',
-    chapterTotal: 'chapters read',
+    dayTotal_one: 'reading day',
+    dayTotal_other: 'reading days',
+    chapterTotal_one: 'chapter read',
+    chapterTotal_other: 'chapters read',
     chapterCount_one: '{{count}} chapter read',
     chapterCount_other: '{{count}} chapters read',
     readToday: {

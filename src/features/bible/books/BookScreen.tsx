@@ -2,12 +2,10 @@ import {useLocalSearchParams} from 'expo-router';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {Column} from '@/components/Layout';
+import {HeaderProgress} from '@/components/HeaderProgress';
 import {NotFoundScreen} from '@/components/NotFoundScreen';
-import {ProgressBar} from '@/components/ProgressBar';
 import {Screen} from '@/components/Screen';
 import {ScreenHeader} from '@/components/ScreenHeader';
-import {ThemedText} from '@/components/ThemedText';
 import {getBook, isBookId, type BookId} from '@/lib/scripture/books';
 import {useSetting} from '@/services/storage';
 
@@ -24,7 +22,6 @@ function BookContent({book}: {book: BookId}) {
   const [chapter, setChapter] = useState<number | null>(null);
   const {name, section, chapterCount} = getBook(book);
   const readCount = useReadChapters(book).data?.length ?? 0;
-  const progressLabel = t('books.readCount', {readCount, chapterCount});
   return (
     <Screen
       key={chapter}
@@ -33,17 +30,10 @@ function BookContent({book}: {book: BookId}) {
           eyebrow={t(`books.sections.${section}`)}
           title={name}
           hasBackButton>
-          <Column gap="sm">
-            <ProgressBar
-              label={progressLabel}
-              fraction={readCount / chapterCount}
-              color="ringProgress"
-              trackColor="headerControl"
-            />
-            <ThemedText aria-hidden variant="caption" color="onHeaderSecondary">
-              {progressLabel}
-            </ThemedText>
-          </Column>
+          <HeaderProgress
+            label={t('books.readCount', {readCount, chapterCount})}
+            fraction={readCount / chapterCount}
+          />
         </ScreenHeader>
       }>
       <ChapterPicker

@@ -16,6 +16,7 @@ import {useServices} from '@/services/ServicesContext';
 import {MIN_TOUCH_TARGET, SPACING} from '@/styles/tokens';
 
 import {PassageText} from '../PassageText';
+import {formatCitation, formatQuotation} from '../reader/selection/quotation';
 import {usePassageText, type Excerpt} from '../translations/usePassageText';
 
 export function DailyVerseCard() {
@@ -28,7 +29,12 @@ export function DailyVerseCard() {
 
   function shareVerse({text, abbreviation}: Excerpt) {
     sharing
-      .shareText(t('shareText', {text, reference, abbreviation}))
+      .shareText(
+        formatQuotation({
+          text,
+          citation: formatCitation(reference, abbreviation),
+        }),
+      )
       .catch(() => showToast({message: t('shareFailed'), isError: true}));
   }
 

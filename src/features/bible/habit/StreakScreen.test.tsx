@@ -26,6 +26,16 @@ it('shows the current and the best streak', async () => {
   expect(screen.root).toHaveTextContent(/4days in a row6best streak/);
 });
 
+it('uses the singular after the first chapter', async () => {
+  await renderApp({
+    url: '/streak',
+    seed: transaction => insertReadingDays(transaction, ['2026-12-01']),
+  });
+
+  await screen.findByText('reading day');
+  expect(screen.getByText('chapter read')).toBeVisible();
+});
+
 it('marks the reading days of an earlier month', async () => {
   await openStreak();
 

@@ -89,9 +89,12 @@ function StreakSummary({readingDays}: StreakProps) {
           {value: best.toLocaleString('en'), label: t('best')},
           {
             value: readingDays.length.toLocaleString('en'),
-            label: t('dayTotal'),
+            label: t('dayTotal', {count: readingDays.length}),
           },
-          {value: chapterTotal.toLocaleString('en'), label: t('chapterTotal')},
+          {
+            value: chapterTotal.toLocaleString('en'),
+            label: t('chapterTotal', {count: chapterTotal}),
+          },
         ]}
       />
     </Column>
@@ -132,7 +135,7 @@ function TodayCard({readingDays}: StreakProps) {
 function ReadingCalendar({readingDays}: StreakProps) {
   const {t} = useTranslation('readingPlans', {keyPrefix: 'streak'});
   const today = useToday();
-  const [chosenMonthStart, setMonthStart] = useState<string>();
+  const [chosenMonthStart, setChosenMonthStart] = useState<string>();
   const monthStart = chosenMonthStart ?? getMonthStart(today);
   const nextMonthStart = getMonthStart(monthStart, 1);
   const marks = new Map<string, DateMark>(
@@ -148,7 +151,7 @@ function ReadingCalendar({readingDays}: StreakProps) {
   return (
     <MonthCalendar
       monthStart={monthStart}
-      onChangeMonth={setMonthStart}
+      onChangeMonth={setChosenMonthStart}
       marks={marks}
     />
   );

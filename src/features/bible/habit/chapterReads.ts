@@ -8,6 +8,7 @@ import {
   type BookId,
   type ChapterReference,
 } from '@/lib/scripture/books';
+import {epochMsSchema} from '@contracts/time';
 
 import {translationIdSchema} from '../translations/translation';
 
@@ -17,8 +18,8 @@ export const chapterReadRowSchema = z
     book: z.enum(BOOKS.map(({id}) => id)),
     chapter: z.int().positive(),
     translation: translationIdSchema,
-    readAt: z.int().nonnegative(),
-    updatedAt: z.int().nonnegative(),
+    readAt: epochMsSchema,
+    updatedAt: epochMsSchema,
   })
   .refine(({book, chapter}) => chapter <= getBook(book).chapterCount, {
     path: ['chapter'],

@@ -37,3 +37,16 @@ test('after the download, a topic leads to its passages', async () => {
     await screen.findByRole('button', {name: 'Psalm 35, choose a chapter'}),
   ).toBeVisible();
 });
+
+test('a failed download of the topics can be tried again', async () => {
+  const services = createTestServices();
+  services.mediaStore.setFailure('network');
+  await openStudySheet('Dan.10', 3, services);
+  await pressControl(/^Download \(/);
+  await screen.findByText(/^The download failed/);
+  services.mediaStore.setFailure(null);
+
+  await pressControl('Try again');
+
+  expect(await screen.findByRole('button', {name: /^Fasting/})).toBeVisible();
+});

@@ -38,7 +38,7 @@ export interface Chapter extends ChapterReference {
   verses: {verse: number; text: string}[];
 }
 
-type TextBlock = Extract<ChapterBlock, {runs: TextRun[]}>;
+export type TextBlock = Extract<ChapterBlock, {runs: TextRun[]}>;
 
 const INDENT_BY_CODE = {l1: 0, l2: 1, l3: 2} as const;
 

@@ -12,6 +12,14 @@ export interface Quotation {
   citation: string;
 }
 
+/** Returns a line such as "John 3:16 (WEB)". */
+export function formatCitation(
+  reference: string,
+  abbreviation: string,
+): string {
+  return `${reference} (${abbreviation})`;
+}
+
 /** An ellipsis stands for the verses between two selected ranges. */
 export function createQuotation(
   chapter: Chapter,
@@ -26,7 +34,7 @@ export function createQuotation(
   );
   return {
     text: removeUnpairedQuotationMarks(rangeTexts.filter(Boolean).join(' … ')),
-    citation: `${formatVerses(chapter, verses)} (${abbreviation})`,
+    citation: formatCitation(formatVerses(chapter, verses), abbreviation),
   };
 }
 

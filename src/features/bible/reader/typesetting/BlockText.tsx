@@ -4,8 +4,9 @@ import {ThemedText, type ThemedTextProps} from '@/components/ThemedText';
 import {SPACING} from '@/styles/tokens';
 import {MAX_SCALED_FONT_SIZE} from '@/styles/typography';
 
+import type {TextBlock} from '../../text/chapter';
 import {getLineHeight, READER_FONTS} from '../preferences/readerPreferences';
-import {splitWords, type HeadingBlock, type TextBlock} from './chapterRows';
+import {splitWords, type HeadingBlock} from './chapterRows';
 import {
   FootnoteMarker,
   RunSpan,

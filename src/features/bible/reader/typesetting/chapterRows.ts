@@ -1,6 +1,5 @@
-import type {ChapterBlock, TextRun} from '../../text/chapter';
+import type {ChapterBlock, TextBlock, TextRun} from '../../text/chapter';
 
-export type TextBlock = Extract<ChapterBlock, {runs: TextRun[]}>;
 export type HeadingBlock = Extract<ChapterBlock, {type: 'heading'}>;
 
 /** The part of a row that holds one verse, as fractions of the row's characters. */
