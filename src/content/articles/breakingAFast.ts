@@ -38,11 +38,11 @@ No Horeb plan goes beyond three days without food. If you have eaten little or n
 
 The concern is refeeding syndrome. When someone who is badly undernourished is fed quickly, the body’s fluids and salts can shift enough to affect the heart and other organs. A medical review by Ponzo and colleagues describes it as rare but potentially fatal, with symptoms that generally appear two to five days after eating resumes.
 
-The UK’s National Institute for Health and Care Excellence (NICE) counts more than ten days of little or no food as high risk. So is more than five days together with another factor, such as being underweight, a history of alcohol misuse, or taking insulin or diuretics. Some people are at risk however short their fast, including those who are very underweight.
+The UK’s National Institute for Health and Care Excellence (NICE) counts more than ten days of little or no food as high risk. The same goes for more than five days together with another factor, such as being underweight, a history of alcohol misuse, or taking insulin or diuretics. Some people are at risk however short their fast, including those who are very underweight.
 
 ## If you ended early
 
-You have nothing to make up. The prayers you prayed were heard, and God is as near at the table as he was in the hunger. The psalmist says that he knows what we are made of and treats us with a father’s compassion ([Psalm 103:13–14](/passage/Ps.103.13-Ps.103.14)).
+You have nothing to make up. The prayers you prayed were heard, and God is as near at the table as he was in the hunger. The psalmist says that God knows what we are made of and treats us with a father’s compassion ([Psalm 103:13–14](/passage/Ps.103.13-Ps.103.14)).
 
 If eating again brings fear or guilt, or feels out of control, tell someone you trust and talk with a clinician.
 

@@ -4,7 +4,7 @@ export const PRAYING_WHEN_HUNGRY_ARTICLE: Article = {
   id: 'praying-when-hungry',
   title: 'Praying when hungry',
   summary:
-    'Short, honest ways to pray when you are distracted, tired or cross.',
+    'Short, honest ways to pray when you are distracted, tired or irritable.',
   section: 'practice',
   body: `You may have imagined that fasting would make prayer clear and calm. Then noon arrives, someone heats up lunch in the next room, and all you can think about is toast.
 

@@ -38,7 +38,7 @@ Her fast included going without drink. Horeb’s plan deliberately differs: keep
 
 Moses spent forty days without food on the mountain ([Exodus 34:28](/passage/Exod.34.28)), and Jesus did so in the wilderness ([Luke 4:1–2](/passage/Luke.4.1-Luke.4.2)). The Bible tells these as extraordinary events and never asks us to repeat them.
 
-Horeb’s forty-day plan is a partial fast, with meals every day. It does not reproduce Jesus’ fast. Like Lent, it lets you keep him company over a long season.
+Horeb’s forty-day plans, In the Wilderness and Lent, are partial fasts with meals every day. They do not reproduce Jesus’ fast. They let you keep him company over a long season.
 
 ## A fast from something other than food
 
