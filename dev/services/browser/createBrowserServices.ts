@@ -24,7 +24,15 @@ const network: Network = {
   },
 };
 
+/** A phone's multiline input grows with its text, and a textarea by default does not. */
+function enableTextAreaGrowth() {
+  const styleSheet = new CSSStyleSheet();
+  styleSheet.replaceSync('textarea {field-sizing: content}');
+  document.adoptedStyleSheets.push(styleSheet);
+}
+
 export function createBrowserServices(): Services {
+  enableTextAreaGrowth();
   const services = {
     clock,
     databaseFiles: createBrowserDatabaseFiles(),
