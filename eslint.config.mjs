@@ -66,6 +66,16 @@ const RESTRICTED_PACKAGES = [
     regex: '^(@expo/vector-icons|@expo-google-fonts/[^/]+)$',
     message: 'The package index bundles every font: import one by file path.',
   },
+  {
+    group: ['i18next'],
+    importNames: ['t', 'default'],
+    message: 'The default instance is not initialized: use @/i18n/i18n.',
+  },
+  {
+    regex: '^react-native$',
+    importNames: ['Animated', 'LayoutAnimation'],
+    message: 'These ignore reduced motion: use react-native-reanimated.',
+  },
 ];
 
 const RAW_COMPONENTS = {
