@@ -45,6 +45,16 @@ test('worship prayer', async ({page}) => {
   await captureScreen(page, 'worship-speed');
 });
 
+test('worship prayer offline', async ({page}) => {
+  await openApp(page, '/worship');
+  await pressControl(page, /^Morning Prayer/);
+  await page.getByText('0:01').waitFor();
+  await setControls(page, {isOffline: true});
+  await captureScreen(page, 'worship-player-offline');
+  await pressControl(page, 'Back');
+  await captureScreen(page, 'worship-list-offline-playing');
+});
+
 test('worship hymn', async ({page}) => {
   await openApp(page, '/worship');
   await pressControl(page, /^Be Thou My Vision/);
@@ -80,6 +90,22 @@ test('worship player without audio', async ({page}) => {
   await captureScreen(page, 'worship-player-download-failed');
 });
 
+test('worship mini player during a download', async ({page}) => {
+  await openApp(page, '/worship', {controls: {downloadMode: 'slow'}});
+  await pressControl(page, /^Morning Prayer/);
+  await pressControl(page, 'Back');
+  await page.getByText('Downloading…').waitFor();
+  await captureScreen(page, 'worship-mini-player-downloading');
+});
+
+test('worship player on a tablet in landscape', async ({page}) => {
+  await page.setViewportSize({width: 1180, height: 820});
+  await openApp(page, '/worship');
+  await pressControl(page, /^Morning Prayer/);
+  await page.getByText('0:01').waitFor();
+  await page.screenshot({path: 'screenshots/worship-prayer.landscape.png'});
+});
+
 test('worship playback error', async ({page}) => {
   await page.route(/\.m4a/, route => route.fulfill({body: 'not audio'}));
   // The browser's player leaves the rejection of its own `play()` call unhandled.
@@ -105,9 +131,18 @@ test('worship quiet prayer', async ({page}) => {
   await pressControl(page, 'Begin');
   await setClock(page, '2027-01-10T15:02:00Z');
   await captureScreen(page, 'worship-quiet-running');
+  await pressControl(page, 'Pause');
+  await captureScreen(page, 'worship-quiet-paused');
+  await pressControl(page, 'Resume');
   await setClock(page, '2027-01-10T15:10:00Z');
   await page.getByRole('heading', {name: 'Amen'}).waitFor();
   await captureScreen(page, 'worship-quiet-end');
+});
+
+test('worship quiet prayer offline', async ({page}) => {
+  await openApp(page, '/worship/quiet-prayer', {controls: {isOffline: true}});
+  await page.getByText(/music offline/).waitFor();
+  await captureScreen(page, 'worship-quiet-offline');
 });
 
 test('worship quiet music failure', async ({page}) => {

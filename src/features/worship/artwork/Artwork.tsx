@@ -16,6 +16,8 @@ import {SkyMotif} from './SkyMotif';
 
 const WATERLINE_Y = 64;
 const RIPPLE_WIDTHS = [22, 15, 9];
+/** A wider crop of the square scene would cut off its sun, so the land stretches instead. */
+const MAX_CROP_ASPECT_RATIO = 1.65;
 
 /** Returns the outline of one layer of land in the 100 × 100 view box. */
 function getLandPath({terrain, seed}: Scene, layerIndex: number): string {
@@ -66,20 +68,24 @@ interface ArtworkProps {
   trackId: string;
   /** Must give the picture its size. */
   style: StyleProp<ViewStyle>;
+  /** The width of the picture divided by its height. */
+  aspectRatio?: number;
 }
 
 /** A decorative landscape, different for each track. */
-export function Artwork({trackId, style}: ArtworkProps) {
+export function Artwork({trackId, style, aspectRatio = 1}: ArtworkProps) {
   const gradientId = useId().replaceAll(/\W/g, '');
   const scene = getScene(trackId);
   const {sky, light} = scene.palette;
   const motifX = 42 + getNoise(scene.seed, 99) * 24;
+  const scaleX = Math.max(1, aspectRatio / MAX_CROP_ASPECT_RATIO);
+  const sceneWidth = 100 * scaleX;
   return (
     <View aria-hidden style={[{overflow: 'hidden'}, style]}>
       <Svg
         width="100%"
         height="100%"
-        viewBox="0 0 100 100"
+        viewBox={`0 0 ${sceneWidth} 100`}
         preserveAspectRatio="xMidYMid slice">
         <Defs>
           <LinearGradient id={`${gradientId}sky`} x1="0" y1="0" x2="0" y2="1">
@@ -91,12 +97,14 @@ export function Artwork({trackId, style}: ArtworkProps) {
             <Stop offset="1" stopColor={light} stopOpacity={0} />
           </RadialGradient>
         </Defs>
-        <Rect width={100} height={100} fill={`url(#${gradientId}sky)`} />
-        <G fill={light} transform={`translate(${motifX} 42)`}>
+        <Rect width={sceneWidth} height={100} fill={`url(#${gradientId}sky)`} />
+        <G fill={light} transform={`translate(${motifX * scaleX} 42)`}>
           <Circle r={36} fill={`url(#${gradientId}glow)`} />
           <SkyMotif motif={scene.motif} color={light} />
         </G>
-        <Land scene={scene} motifX={motifX} />
+        <G transform={`scale(${scaleX} 1)`}>
+          <Land scene={scene} motifX={motifX} />
+        </G>
       </Svg>
     </View>
   );

@@ -31,7 +31,7 @@ export function SkyMotif({motif, color}: {motif: Motif; color: string}) {
           {RAY_ANGLES.map(angle => (
             <Path
               key={angle}
-              d="M0 0 120 -14V14Z"
+              d="M0 0 360 -42V42Z"
               opacity={0.16}
               transform={`rotate(${angle})`}
             />

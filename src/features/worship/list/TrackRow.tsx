@@ -1,6 +1,6 @@
 import {router} from 'expo-router';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {DownloadButton} from '@/components/DownloadButton';
 import {DownloadStatus, formatFileSize} from '@/components/DownloadStatus';
@@ -16,9 +16,15 @@ import {ArtworkTile} from '../artwork/Artwork';
 import {usePlayer, usePlayerState} from '../playback/PlayerProvider';
 import {formatPlaybackTime, type Track} from '../tracks';
 
+/** Keeps the longest word of a title on one line at a screen width of 320. */
+const MAX_FONT_MULTIPLIER = 1.4;
+/** Below this screen width, the artwork shrinks to leave room for the title. */
+const NARROW_WIDTH = 360;
+
 export function TrackRow({track, isOnline}: {track: Track; isOnline: boolean}) {
   const {t} = useTranslation('worship');
   const showToast = useToast();
+  const {width} = useWindowDimensions();
   const player = usePlayer();
   const {status} = useDownloadState(track);
   const isCurrent = usePlayerState(state => state.track?.id === track.id);
@@ -55,13 +61,16 @@ export function TrackRow({track, isOnline}: {track: Track; isOnline: boolean}) {
           onPress={openTrack}
           style={styles.summary}>
           <View style={isUnavailable && styles.unavailable}>
-            <ArtworkTile trackId={track.id} size={56} />
+            <ArtworkTile
+              trackId={track.id}
+              size={width < NARROW_WIDTH ? 40 : 56}
+            />
           </View>
           <Column isFlexible style={styles.text}>
             <ThemedText
               variant="bodyStrong"
               color={isCurrent ? 'primary' : 'text'}
-              maxFontSizeMultiplier={1.5}>
+              maxFontSizeMultiplier={MAX_FONT_MULTIPLIER}>
               {track.title}
             </ThemedText>
             <Row gap="xs">
@@ -75,7 +84,7 @@ export function TrackRow({track, isOnline}: {track: Track; isOnline: boolean}) {
               <ThemedText
                 variant="caption"
                 color="textTertiary"
-                maxFontSizeMultiplier={1.5}
+                maxFontSizeMultiplier={MAX_FONT_MULTIPLIER}
                 style={styles.details}>
                 {details.join(' · ')}
               </ThemedText>

@@ -26,12 +26,17 @@ const STATUS_BAR_SCRIM = [
 export function PlayerHeader({track}: {track: Track}) {
   const {t} = useTranslation(['worship', 'common']);
   const insets = useSafeAreaInsets();
-  const {height: windowHeight} = useWindowDimensions();
+  const {width, height} = useWindowDimensions();
+  const artworkHeight = height * HEIGHT_FRACTIONS[track.kind];
   const [, , groundColor] = getScene(track.id).palette.land;
   return (
     <View style={[styles.header, {backgroundColor: groundColor}]}>
-      <View style={{height: windowHeight * HEIGHT_FRACTIONS[track.kind]}}>
-        <Artwork trackId={track.id} style={StyleSheet.absoluteFill} />
+      <View style={{height: artworkHeight}}>
+        <Artwork
+          trackId={track.id}
+          aspectRatio={width / artworkHeight}
+          style={StyleSheet.absoluteFill}
+        />
         <LinearGradient
           colors={[`${groundColor}00`, groundColor]}
           style={styles.fade}

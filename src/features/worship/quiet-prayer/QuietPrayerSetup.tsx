@@ -4,7 +4,7 @@ import {z} from 'zod';
 import {Button} from '@/components/Button';
 import {Card, RowGroup} from '@/components/Card';
 import {HeaderTabs} from '@/components/HeaderTabs';
-import {SwitchRow} from '@/components/ListRow';
+import {ListRow, SwitchRow} from '@/components/ListRow';
 import {Screen} from '@/components/Screen';
 import {ScreenHeader} from '@/components/ScreenHeader';
 import {ThemedText} from '@/components/ThemedText';
@@ -57,6 +57,11 @@ export function QuietPrayerSetup({reference, onStart}: QuietPrayerSetupProps) {
   const [minutes, setMinutes] = useSetting(MINUTES_SETTING);
   const [hasMusic, setHasMusic] = useSetting(MUSIC_SETTING);
   const hymn = useOpeningHymn();
+  const musicRowProps = {
+    icon: 'musical-notes',
+    tone: 'rose',
+    title: t('quiet.music'),
+  } as const;
   return (
     <Screen
       isHeaderScrolling
@@ -96,15 +101,16 @@ export function QuietPrayerSetup({reference, onStart}: QuietPrayerSetupProps) {
         <PassageText reference={reference} />
       </Card>
       <RowGroup>
-        <SwitchRow
-          icon="musical-notes"
-          tone="rose"
-          title={t('quiet.music')}
-          subtitle={t(hymn ? 'quiet.musicSubtitle' : 'quiet.musicUnavailable')}
-          value={hasMusic && hymn !== null}
-          isDisabled={!hymn}
-          onChange={setHasMusic}
-        />
+        {hymn ? (
+          <SwitchRow
+            {...musicRowProps}
+            subtitle={t('quiet.musicSubtitle')}
+            value={hasMusic}
+            onChange={setHasMusic}
+          />
+        ) : (
+          <ListRow {...musicRowProps} subtitle={t('quiet.musicUnavailable')} />
+        )}
       </RowGroup>
     </Screen>
   );

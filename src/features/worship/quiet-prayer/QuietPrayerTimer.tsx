@@ -1,6 +1,6 @@
 import {useEffect, useEffectEvent} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 
 import {Banner} from '@/components/Banner';
 import {Button} from '@/components/Button';
@@ -23,6 +23,10 @@ import {
 import {CountdownRing} from './CountdownRing';
 import {QuietPrayerFrame} from './QuietPrayerFrame';
 import {useQuietMusic} from './useQuietMusic';
+
+const MAX_RING_SIZE = 236;
+/** The ring's largest share of the window's height, which leaves a short screen room for the verse. */
+const MAX_RING_HEIGHT_FRACTION = 0.28;
 
 interface QuietPrayerTimerProps {
   reference: string;
@@ -105,6 +109,7 @@ export function QuietPrayerTimer({
 
 function RunningRing({countdown}: {countdown: Countdown}) {
   const {t} = useTranslation('worship');
+  const {height} = useWindowDimensions();
   const remainingMs = useClockValue(({now}) => getRemainingMs(countdown, now));
   return (
     <CountdownRing
@@ -113,7 +118,7 @@ function RunningRing({countdown}: {countdown: Countdown}) {
       caption={t(
         countdown.pausedAt === null ? 'quiet.remaining' : 'quiet.paused',
       )}
-      size={236}
+      size={Math.min(MAX_RING_SIZE, height * MAX_RING_HEIGHT_FRACTION)}
     />
   );
 }

@@ -82,10 +82,10 @@ test('keeps counting when the music fails to download', async () => {
   expect(await screen.findByText('4:00')).toBeOnTheScreen();
 });
 
-test('disables music offline when no hymn is downloaded', async () => {
+test('offers no music offline when no hymn is downloaded', async () => {
   const services = createTestServices();
   services.network.setOnline(false);
   await openQuietPrayer(services);
   await screen.findByText('Download a hymn to have music offline');
-  expect(screen.getByRole('switch', {name: 'Soft music'})).toBeDisabled();
+  expect(screen.queryByRole('switch', {name: 'Soft music'})).toBeNull();
 });
