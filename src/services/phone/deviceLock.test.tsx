@@ -3,12 +3,16 @@ import {
   getEnrolledLevelAsync,
   SecurityLevel,
 } from 'expo-local-authentication';
-import {preventScreenCaptureAsync} from 'expo-screen-capture';
+import {
+  allowScreenCaptureAsync,
+  preventScreenCaptureAsync,
+} from 'expo-screen-capture';
 import {Platform} from 'react-native';
 
 import {deviceLock} from './deviceLock';
 
 jest.mock('expo-screen-capture', () => ({
+  allowScreenCaptureAsync: jest.fn(),
   preventScreenCaptureAsync: jest.fn(),
 }));
 jest.mock('expo-local-authentication', () => ({
@@ -31,10 +35,39 @@ it.each([true, false])('returns %s when the prompt does', async success => {
   expect(await deviceLock.authenticate('Unlock your journal')).toBe(success);
 });
 
-test('setPreviewHidden prevents screen capture on Android only', async () => {
-  await deviceLock.setPreviewHidden(true);
+describe('setPreviewHidden', () => {
+  const isAndroid = Platform.OS === 'android';
+  let isWindowSecure;
 
-  expect(preventScreenCaptureAsync).toHaveBeenCalledTimes(
-    Platform.OS === 'android' ? 1 : 0,
-  );
+  beforeEach(() => {
+    isWindowSecure = false;
+    // As in the library, a prevent call reaches the window only once until the next allow call.
+    let isPrevented = false;
+    preventScreenCaptureAsync.mockImplementation(async () => {
+      isWindowSecure ||= !isPrevented;
+      isPrevented = true;
+    });
+    allowScreenCaptureAsync.mockImplementation(async () => {
+      isWindowSecure = false;
+      isPrevented = false;
+    });
+  });
+
+  it('secures the window on Android only', async () => {
+    await deviceLock.setPreviewHidden(true);
+    expect(isWindowSecure).toBe(isAndroid);
+  });
+
+  it('secures the new window of a recreated Android activity', async () => {
+    await deviceLock.setPreviewHidden(true);
+    isWindowSecure = false;
+    await deviceLock.setPreviewHidden(true);
+    expect(isWindowSecure).toBe(isAndroid);
+  });
+
+  it('releases the window when isHidden is false', async () => {
+    await deviceLock.setPreviewHidden(true);
+    await deviceLock.setPreviewHidden(false);
+    expect(isWindowSecure).toBe(false);
+  });
 });

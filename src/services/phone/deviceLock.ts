@@ -19,10 +19,13 @@ export const deviceLock: DeviceLock = {
     (await authenticateAsync({promptMessage})).success,
   // Android captures its thumbnail before JavaScript learns of the pause. On iOS a cover view is enough.
   async setPreviewHidden(isHidden) {
-    if (Platform.OS === 'android') {
-      await (isHidden
-        ? preventScreenCaptureAsync()
-        : allowScreenCaptureAsync());
+    if (Platform.OS !== 'android') {
+      return;
+    }
+    // The library ignores a repeated prevent call, which a recreated activity's new window needs.
+    await allowScreenCaptureAsync();
+    if (isHidden) {
+      await preventScreenCaptureAsync();
     }
   },
 };
