@@ -3,10 +3,11 @@ import type {PropsWithChildren} from 'react';
 import {AccountProvider} from '@/features/account/AccountProvider';
 import {PassageText} from '@/features/bible/PassageText';
 import {PassageTextContext} from '@/features/fasting/PassageTextContext';
-import {PresenceSync} from '@/features/feed/presence/PresenceSync';
 import {ReflectionGateContext} from '@/features/fasting/ReflectionGateContext';
-import {JournalLockGate} from '@/features/journal/lock/JournalLockGate';
+import {PostActionSync} from '@/features/feed/PostActionSync';
+import {PresenceSync} from '@/features/feed/presence/PresenceSync';
 import {GroupSync} from '@/features/groups/GroupSync';
+import {JournalLockGate} from '@/features/journal/lock/JournalLockGate';
 import {JournalLockProvider} from '@/features/journal/lock/JournalLockProvider';
 import {PlayerProvider} from '@/features/worship/playback/PlayerProvider';
 
@@ -24,6 +25,7 @@ export function FeatureProviders({children}: PropsWithChildren) {
         </PlayerProvider>
       </JournalLockProvider>
       <PresenceSync />
+      <PostActionSync />
       <GroupSync />
     </AccountProvider>
   );
