@@ -89,21 +89,27 @@ function Dialog({
       label={title}
       onRequestClose={() => onAnswer(false)}>
       <View style={styles.container}>
-        <ScrollView style={styles.card} contentContainerStyle={styles.content}>
-          <Column gap="md" align="center">
+        <View style={styles.card}>
+          <ScrollView
+            style={styles.scrollView}
+            contentContainerStyle={styles.content}>
             <IconTile
               name={icon ?? (isDestructive ? 'trash' : 'help')}
               tone={isDestructive ? 'rose' : 'primary'}
               size={52}
             />
-            <ThemedText role="heading" variant="heading" isCentered>
+            <ThemedText
+              role="heading"
+              variant="heading"
+              isCentered
+              maxFontSizeMultiplier={1.4}>
               {title}
             </ThemedText>
             <ThemedText color="textSecondary" isCentered>
               {message}
             </ThemedText>
-          </Column>
-          <Column gap="sm">
+          </ScrollView>
+          <Column gap="sm" style={styles.buttons}>
             <Button
               label={confirmLabel}
               variant={isDestructive ? 'destructive' : 'primary'}
@@ -115,7 +121,7 @@ function Dialog({
               onPress={() => onAnswer(false)}
             />
           </Column>
-        </ScrollView>
+        </View>
       </View>
     </Overlay>
   );
@@ -130,12 +136,19 @@ const useStyles = createThemedStyles(({colors}) => ({
     pointerEvents: 'box-none',
   },
   card: {
-    flexGrow: 0,
     width: '100%',
     maxWidth: 400,
     maxHeight: '88%',
     borderRadius: RADIUS.sheet,
+    overflow: 'hidden',
     backgroundColor: colors.surface,
   },
-  content: {padding: SPACING.xxl, gap: SPACING.xxl},
+  scrollView: {flexGrow: 0},
+  content: {
+    alignItems: 'center',
+    gap: SPACING.md,
+    padding: SPACING.xxl,
+    paddingBottom: SPACING.md,
+  },
+  buttons: {padding: SPACING.xxl, paddingTop: SPACING.md},
 }));

@@ -1,5 +1,5 @@
 import type {PropsWithChildren} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import Svg, {Circle, Path} from 'react-native-svg';
 
 import type {Tone} from '@/styles/themes';
@@ -11,6 +11,9 @@ import {Button} from './Button';
 import {Icon, type IconName} from './Icon';
 import {Column} from './Layout';
 import {ThemedText} from './ThemedText';
+
+/** In points at font scale 1. In a shorter window, the illustration would push the action out of view. */
+const MIN_HEIGHT_FOR_ILLUSTRATION = 480;
 
 interface EmptyContentProps extends PropsWithChildren {
   icon: IconName;
@@ -29,9 +32,12 @@ export function EmptyContent({
   action,
   children,
 }: EmptyContentProps) {
+  const {height, fontScale} = useWindowDimensions();
   return (
     <Column gap="xl" justify="center" style={styles.container}>
-      <Illustration icon={icon} tone={tone} />
+      {height / fontScale >= MIN_HEIGHT_FOR_ILLUSTRATION && (
+        <Illustration icon={icon} tone={tone} />
+      )}
       <Column gap="sm">
         <ThemedText role="heading" variant="heading" isCentered>
           {title}

@@ -33,18 +33,30 @@ function RowContent({
   tone,
   leading,
 }: RowContentProps) {
+  // Between an icon and a switch on a narrow phone, larger text would break inside a word.
+  const maxFontSizeMultiplier = icon || leading ? 1.5 : 2;
   return (
     <>
       {icon ? <IconTile name={icon} tone={tone} /> : leading}
       <Column isFlexible>
         {!!eyebrow && (
-          <ThemedText variant="caption" color="textTertiary">
+          <ThemedText
+            variant="caption"
+            color="textTertiary"
+            maxFontSizeMultiplier={maxFontSizeMultiplier}>
             {eyebrow}
           </ThemedText>
         )}
-        <ThemedText variant="bodyStrong">{title}</ThemedText>
+        <ThemedText
+          variant="bodyStrong"
+          maxFontSizeMultiplier={maxFontSizeMultiplier}>
+          {title}
+        </ThemedText>
         {!!subtitle && (
-          <ThemedText variant="caption" color="textTertiary">
+          <ThemedText
+            variant="caption"
+            color="textTertiary"
+            maxFontSizeMultiplier={maxFontSizeMultiplier}>
             {subtitle}
           </ThemedText>
         )}
@@ -88,16 +100,10 @@ export function ListRow({onPress, trailing, ...content}: ListRowProps) {
 interface SwitchRowProps extends RowContentProps {
   value: boolean;
   onChange(value: boolean): void;
-  isDisabled?: boolean;
 }
 
 /** The whole row is the switch. Its accessible name is `title`. */
-export function SwitchRow({
-  value,
-  onChange,
-  isDisabled,
-  ...content
-}: SwitchRowProps) {
+export function SwitchRow({value, onChange, ...content}: SwitchRowProps) {
   const {colors} = useTheme();
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [
@@ -114,7 +120,6 @@ export function SwitchRow({
       label={content.title}
       accessibilityHint={content.subtitle}
       aria-checked={value}
-      disabled={isDisabled}
       onPress={() => {
         playSelectionHaptic();
         onChange(!value);

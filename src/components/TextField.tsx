@@ -62,7 +62,8 @@ export function TextField({
           <ThemedText
             variant="caption"
             color={excessCount > 0 ? 'rose' : 'textTertiary'}
-            isTabular>
+            isTabular
+            maxFontSizeMultiplier={1.2}>
             {t('field.counter', {length, maxLength})}
           </ThemedText>
         )}
