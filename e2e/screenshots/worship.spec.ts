@@ -94,7 +94,7 @@ test('worship mini player during a download', async ({page}) => {
   await openApp(page, '/worship', {controls: {downloadMode: 'slow'}});
   await pressControl(page, /^Morning Prayer/);
   await pressControl(page, 'Back');
-  await page.getByText('Downloading…').waitFor();
+  await page.getByRole('button', {name: /, Downloading…$/}).waitFor();
   await captureScreen(page, 'worship-mini-player-downloading');
 });
 
