@@ -1,25 +1,20 @@
 import {expect, type Page} from '@playwright/test';
 
 import {DAY_MS, HOUR_MS} from '@contracts/time';
-import {createFast, insertFasts} from '@test/fixtures/fasts';
+import {createFast} from '@test/fixtures/fasts';
 
 import {openApp, pressControl, test} from '../support/app';
+import {NOW, openWithFasts} from '../support/fasting';
 import {enlargeText, SMALL_VIEWPORT} from '../support/largeText';
-import {seedAndVisit} from '../support/journal';
-
-const NOW = '2027-06-10T12:00:00Z';
 
 test.use({viewport: SMALL_VIEWPORT});
 
 async function openLongestTimer(page: Page) {
   const fast = createFast({
     planId: 'wilderness-40',
-    startAt: Date.parse(NOW) - 40 * DAY_MS + HOUR_MS,
+    startAt: NOW - 40 * DAY_MS + HOUR_MS,
   });
-  await openApp(page, '/plans', {now: NOW});
-  await seedAndVisit(page, '/fast', transaction =>
-    insertFasts(transaction, [fast]),
-  );
+  await openWithFasts(page, '/fast', [fast]);
   await page.getByText('No check-ins yet').waitFor();
 }
 
@@ -59,7 +54,7 @@ test('"End fast" is reachable at font scale 2', async ({page}) => {
 test('the safety acknowledgement is reachable at font scale 2', async ({
   page,
 }) => {
-  await openApp(page, '/plan/water-3', {now: NOW});
+  await openApp(page, '/plan/water-3');
   await pressWithLargeText(page, 'Start');
   await pressWithLargeText(page, 'Start fast');
   await pressWithLargeText(page, 'I understand, continue');

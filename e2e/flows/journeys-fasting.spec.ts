@@ -8,6 +8,7 @@ import {
   test,
   visitPath,
 } from '../support/app';
+import {expectText, getVisibleText} from '../support/fasting';
 
 async function installApp(page: Page, now: string) {
   await openApp(page, '/', {
@@ -18,15 +19,6 @@ async function installApp(page: Page, now: string) {
   await pressControl(page, 'Skip');
   await pressControl(page, 'Turn on reminders');
   await pressControl(page, 'Continue as guest');
-}
-
-/** Screens below the top one stay mounted, so this ignores their text. */
-function getVisibleText(page: Page, text: string | RegExp) {
-  return page.getByText(text, {exact: true}).filter({visible: true});
-}
-
-function expectText(page: Page, text: string | RegExp) {
-  return expect(getVisibleText(page, text).last()).toBeVisible();
 }
 
 async function saveCheckIn(page: Page, mood: string, note: string) {

@@ -1,13 +1,23 @@
+import {expect} from '@playwright/test';
+
 import {openApp, pressControl, test} from '../support/app';
 import {captureScreen} from '../support/capture';
+import {captureLoadedScreen} from '../support/fasting';
 
 test('onboarding', async ({page}) => {
   await openApp(page, '/', {isFirstLaunch: true});
-  for (const name of ['fast', 'pray', 'together']) {
+  for (const [name, title] of [
+    ['fast', 'Fast with Scripture'],
+    ['pray', 'Make room to pray'],
+    ['together', 'Never fast alone'],
+  ]) {
+    await expect(page.getByRole('heading', {name: title})).toBeInViewport({
+      ratio: 1,
+    });
     await captureScreen(page, `onboarding/${name}`);
     await pressControl(page, 'Next');
   }
-  await captureScreen(page, 'onboarding/reminders');
+  await captureLoadedScreen(page, 'onboarding/reminders', 'Not now');
   await pressControl(page, 'Not now');
-  await captureScreen(page, 'onboarding/welcome');
+  await captureLoadedScreen(page, 'onboarding/welcome', 'Continue as guest');
 });

@@ -84,7 +84,7 @@ it('refuses an overlapping start, with a link to the other fast', async () => {
   expect(
     await screen.findByText('These dates overlap another fast.'),
   ).toBeVisible();
-  expect(screen.getByRole('button', {name: 'See that fast'})).toBeVisible();
+  expect(screen.getByRole('button', {name: 'View that fast'})).toBeVisible();
 });
 
 it('refuses an eating window under an hour', async () => {
