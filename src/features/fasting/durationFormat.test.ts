@@ -11,12 +11,12 @@ it.each([
 });
 
 it.each([
-  [109.5 * HOUR_MS, '4 d 13 h'],
-  [48 * HOUR_MS, '2 d'],
-  [3 * HOUR_MS, '3 h'],
-  [90 * MINUTE_MS, '1 h 30 min'],
-  [MINUTE_MS, '1 min'],
-  [MINUTE_MS - 1, '< 1 min'],
+  [109.5 * HOUR_MS, '4\u00a0d 13\u00a0h'],
+  [48 * HOUR_MS, '2\u00a0d'],
+  [3 * HOUR_MS, '3\u00a0h'],
+  [90 * MINUTE_MS, '1\u00a0h 30\u00a0min'],
+  [MINUTE_MS, '1\u00a0min'],
+  [MINUTE_MS - 1, '< 1\u00a0min'],
 ])('formatDuration formats %i ms as %s', (durationMs, expectedText) => {
   expect(formatDuration(durationMs, i18n.getFixedT(null, 'fasting'))).toBe(
     expectedText,

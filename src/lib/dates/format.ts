@@ -4,28 +4,28 @@ import {parseISO} from 'date-fns/parseISO';
 import type {LocalDate, LocalTime} from './localDate';
 import {toWallClock} from './timeZone';
 
+// No-break spaces keep a day with its month, and AM or PM with its time.
+const MONTH_DAY_PATTERN = 'MMM\u00a0d';
+const TIME_PATTERN = 'h:mm\u00a0a';
+
 const DATE_PATTERNS = {
   weekdayInitial: 'EEEEE',
   monthShort: 'MMM',
   month: 'MMMM',
   monthYear: 'MMMM yyyy',
-  monthShortYear: 'MMM yyyy',
-  monthDay: 'MMM d',
-  monthDayYear: 'MMM d, yyyy',
-  weekdayMonthDay: 'EEE, MMM d',
-  longDate: 'EEEE, MMMM d',
+  monthShortYear: 'MMM\u00a0yyyy',
+  monthDay: MONTH_DAY_PATTERN,
+  monthDayYear: `${MONTH_DAY_PATTERN}, yyyy`,
+  longDate: 'EEEE, MMMM\u00a0d',
 } as const;
-
-// A no-break space keeps AM or PM on the same line as its time.
-const TIME_PATTERN = 'h:mm\u00a0a';
 
 const TIMESTAMP_PATTERNS = {
   ...DATE_PATTERNS,
   time: TIME_PATTERN,
   weekdayTime: `EEE, ${TIME_PATTERN}`,
-  monthDayTime: `MMM d, ${TIME_PATTERN}`,
-  monthDayYearTime: `MMM d, yyyy, ${TIME_PATTERN}`,
-  longDateTime: `EEEE, MMMM d, ${TIME_PATTERN}`,
+  monthDayTime: `${DATE_PATTERNS.monthDay}, ${TIME_PATTERN}`,
+  monthDayYearTime: `${DATE_PATTERNS.monthDayYear}, ${TIME_PATTERN}`,
+  longDateTime: `${DATE_PATTERNS.longDate}, ${TIME_PATTERN}`,
 } as const;
 
 export type TimestampStyle = keyof typeof TIMESTAMP_PATTERNS;

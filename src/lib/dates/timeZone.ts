@@ -1,4 +1,4 @@
-import {UTCDateMini} from '@date-fns/utc';
+import {UTCDateMini} from '@date-fns/utc/date/mini';
 import moment from 'moment-timezone/moment-timezone';
 
 import {MINUTE_MS} from '@contracts/time';

@@ -1,5 +1,6 @@
 import {i18n} from '@/i18n/i18n';
 import {formatTimestamp} from '@/lib/dates/format';
+import {toLocalDate, toLocalTime} from '@/lib/dates/localDate';
 import {DAY_MS, HOUR_MS} from '@contracts/time';
 import {createFast, parseLocalTimestamp} from '@test/fixtures/fasts';
 
@@ -27,7 +28,9 @@ function listForFast(
 const getKind = ({id}) => id.split('-')[0];
 
 function formatEntry(notification) {
-  return `${getKind(notification)} ${formatTimestamp(notification.fireAt, 'monthDayTime', 'America/New_York')}`;
+  const date = toLocalDate(notification.fireAt, 'America/New_York');
+  const time = toLocalTime(notification.fireAt, 'America/New_York');
+  return `${getKind(notification)} ${date} ${time}`;
 }
 
 it('lists the start, each check-in and the completion of a scheduled fast', () => {
@@ -36,11 +39,11 @@ it('lists the start, each check-in and the completion of a scheduled fast', () =
     startAt: parseLocalTimestamp('2027-01-11 06:00'),
   });
   expect(listForFast(fast).map(formatEntry)).toEqual([
-    'start Jan 11, 6:00\u00a0AM',
-    'checkIn Jan 11, 8:00\u00a0PM',
-    'checkIn Jan 12, 8:00\u00a0PM',
-    'checkIn Jan 13, 8:00\u00a0PM',
-    'completion Jan 14, 6:00\u00a0AM',
+    'start 2027-01-11 06:00',
+    'checkIn 2027-01-11 20:00',
+    'checkIn 2027-01-12 20:00',
+    'checkIn 2027-01-13 20:00',
+    'completion 2027-01-14 06:00',
   ]);
 });
 
@@ -49,8 +52,8 @@ it('lists the opening and closing of the eating window', () => {
     createFast({startAt: NOW, eatingWindow: NOON_TO_SIX}),
   );
   expect(notifications.slice(0, 2).map(formatEntry)).toEqual([
-    'windowOpen Jan 10, 12:00\u00a0PM',
-    'windowClose Jan 10, 6:00\u00a0PM',
+    'windowOpen 2027-01-10 12:00',
+    'windowClose 2027-01-10 18:00',
   ]);
 });
 
@@ -78,8 +81,8 @@ it('lists nothing during a pause and moves the completion by a day', () => {
     pauseStartTimes: [NOW],
   });
   expect(listForFast(fast).map(formatEntry)).toEqual([
-    'checkIn Jan 11, 8:00\u00a0PM',
-    'completion Jan 12, 9:00\u00a0AM',
+    'checkIn 2027-01-11 20:00',
+    'completion 2027-01-12 09:00',
   ]);
 });
 
@@ -116,8 +119,8 @@ it('lists one reminder at 03:30 when DST skips 02:30', () => {
     now,
     checkInTime: '02:30',
   }).map(formatEntry);
-  expect(entries.filter(entry => entry.includes('Mar 14'))).toEqual([
-    'checkIn Mar 14, 3:30\u00a0AM',
+  expect(entries.filter(entry => entry.includes('2027-03-14'))).toEqual([
+    'checkIn 2027-03-14 03:30',
   ]);
 });
 
@@ -127,8 +130,8 @@ it('lists one reminder when DST repeats 01:30', () => {
     now,
     checkInTime: '01:30',
   }).map(formatEntry);
-  expect(entries.filter(entry => entry.includes('Nov 7'))).toEqual([
-    'checkIn Nov 7, 1:30\u00a0AM',
+  expect(entries.filter(entry => entry.includes('2027-11-07'))).toEqual([
+    'checkIn 2027-11-07 01:30',
   ]);
 });
 
