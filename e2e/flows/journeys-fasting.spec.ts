@@ -61,7 +61,8 @@ test('a new Christian with diabetes is warned, and keeps a first fast without gi
 
   await test.step('the same plan starts as a non-food fast', async () => {
     await pressControl(page, 'Give up something else', 'switch');
-    await page.getByLabel('What will you give up?').fill('Social media');
+    await expect(page.getByLabel('What will you give up?')).toBeFocused();
+    await page.keyboard.type('Social media');
     await page.getByLabel(/^What are you fasting for/).fill('To learn to pray');
     await pressControl(page, 'Start fast');
     await expectText(page, 'Day 1 of 3');

@@ -14,7 +14,9 @@ import {
 const SAFETY_SUMMARY = /^Ask a clinician/;
 
 test('plans', async ({page}) => {
-  await openWithFasts(page, '/plans', [createFast({startAt: NOW - HOUR_MS})]);
+  await openWithFasts(page, '/plans', [
+    createFast({planId: 'first-fast', startAt: NOW - HOUR_MS}),
+  ]);
   await captureLoadedScreen(page, 'plans/list', 'Your fast');
   await pressControl(page, /^Daniel Fast/);
   await captureLoadedScreen(page, 'plans/plan', SAFETY_SUMMARY, {

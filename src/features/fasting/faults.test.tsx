@@ -2,8 +2,19 @@ import {act, screen, waitFor} from '@testing-library/react-native';
 
 import {DAY_MS, HOUR_MS} from '@contracts/time';
 import {NOW, renderWithFasts} from '@test/acceptance/fastingSupport';
-import {createCompletedFast, createFast} from '@test/fixtures/fasts';
-import {fillField, pressControl, resumeAfter} from '@test/renderApp';
+import {createTestServices} from '@test/fakes/createTestServices';
+import {
+  createCompletedFast,
+  createFast,
+  insertFasts,
+} from '@test/fixtures/fasts';
+import {
+  fillField,
+  pressControl,
+  renderApp,
+  restartApp,
+  resumeAfter,
+} from '@test/renderApp';
 
 const ERROR_MESSAGE = /could not be saved/;
 const activeFast = createFast({startAt: NOW - 50 * HOUR_MS});
@@ -65,6 +76,23 @@ describe('a failed write', () => {
 
     await screen.findByText(ERROR_MESSAGE);
     expect(screen.getByDisplayValue('Patience')).toBeVisible();
+  });
+
+  it('of the seen completion opens that screen again at the next launch', async () => {
+    const services = createTestServices({now: NOW});
+    await renderApp({
+      services,
+      seed: async transaction => {
+        await insertFasts(transaction, [
+          {...endedFast, isCompletionSeen: false},
+        ]);
+        services.databaseFiles.failNextWrite();
+      },
+    });
+    await screen.findByText(ERROR_MESSAGE);
+    await restartApp(services);
+
+    expect(await screen.findByText('Your fast is complete')).toBeVisible();
   });
 
   it('of the automatic completion is retried on the next foreground', async () => {

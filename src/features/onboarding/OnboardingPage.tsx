@@ -60,7 +60,11 @@ export function OnboardingPage({name}: {name: keyof typeof PAGE_ART}) {
       <ThemedText role="heading" variant="title" color="onHeader" isCentered>
         {t(`${name}.title`)}
       </ThemedText>
-      <ThemedText color="onHeaderSecondary" isCentered style={styles.message}>
+      <ThemedText
+        color="onHeaderSecondary"
+        isCentered
+        maxFontSizeMultiplier={1.5}
+        style={styles.message}>
         {t(`${name}.message`)}
       </ThemedText>
     </ScrollView>

@@ -10,9 +10,9 @@ export const history = {
   },
   units: {
     count: '{{count, number}}',
-    minutes: '{{count}} min',
-    hours: '{{count, number}} h',
-    days: '{{count}} d',
+    minutes: '{{count}}\u00a0min',
+    hours: '{{count, number}}\u00a0h',
+    days: '{{count}}\u00a0d',
   },
   totals: {
     completed: 'completed',
@@ -59,7 +59,6 @@ export const history = {
     nonFood: 'Fasting from',
     pauses_one: 'Pause day',
     pauses_other: 'Pause days',
-    openTimer: 'Open timer',
     intention: 'Your intention',
     timeline: 'Day by day',
     dayTitle: 'Day {{day}} · {{title}}',

@@ -16,10 +16,10 @@ export function CheckInRow({fast, checkIn}: {fast: Fast; checkIn: CheckIn}) {
   const formatTimestamp = useFormatTimestamp();
   const {icon, tone} = MOOD_APPEARANCE[checkIn.mood];
   return (
-    <Row accessible gap="md" align="flex-start" style={{padding: SPACING.lg}}>
-      <IconTile name={icon} tone={tone} />
-      <Column gap="xs" isFlexible>
-        <Column>
+    <Column accessible gap="sm" style={{padding: SPACING.lg}}>
+      <Row gap="md">
+        <IconTile name={icon} tone={tone} />
+        <Column isFlexible>
           <ThemedText variant="bodyStrong">
             {t(`moods.${checkIn.mood}`)}
           </ThemedText>
@@ -30,12 +30,12 @@ export function CheckInRow({fast, checkIn}: {fast: Fast; checkIn: CheckIn}) {
             })}
           </ThemedText>
         </Column>
-        {!!checkIn.note && (
-          <ThemedText variant="prose" color="textSecondary">
-            {checkIn.note}
-          </ThemedText>
-        )}
-      </Column>
-    </Row>
+      </Row>
+      {!!checkIn.note && (
+        <ThemedText variant="prose" color="textSecondary">
+          {checkIn.note}
+        </ThemedText>
+      )}
+    </Column>
   );
 }

@@ -56,6 +56,7 @@ export function MoodPicker({value, onChange}: MoodPickerProps) {
             <ThemedText
               variant="footnote"
               isCentered
+              maxFontSizeMultiplier={1.6}
               style={{minWidth: labelMinWidth}}
               color={isSelected ? 'text' : 'textSecondary'}>
               {t(`moods.${mood}`)}

@@ -7,6 +7,7 @@ import {Button} from '@/components/Button';
 import {IconTile} from '@/components/Icon';
 import {Column} from '@/components/Layout';
 import {HeaderGradient} from '@/components/ScreenHeader';
+import {Section} from '@/components/Section';
 import {ThemedText} from '@/components/ThemedText';
 import {useToast} from '@/components/Toast';
 import {getPlan} from '@/content/plans/catalog';
@@ -18,7 +19,10 @@ import {Scripture} from '../PassageTextContext';
 import {getDaysDone} from '../progress';
 import type {Fast} from '../types';
 
-/** The shareable image of an ended fast. It holds the plan, the days and a verse, and nothing private. */
+/**
+ * The shareable image of an ended fast: the plan, the days and a verse, and nothing private.
+ * Draws nothing for a fast without a whole day.
+ */
 export function CompletionCard({fast}: {fast: Fast}) {
   const {t} = useTranslation('fasting');
   const {sharing} = useServices();
@@ -30,8 +34,10 @@ export function CompletionCard({fast}: {fast: Fast}) {
     onError: () => showToast({message: t('card.shareFailed'), isError: true}),
   });
   const plan = getPlan(fast.planId);
+  const daysDone = getDaysDone(fast, fast.plannedEndAt);
+  if (daysDone === 0) return null;
   return (
-    <Column gap="md">
+    <Section title={t('card.title')}>
       {/* The corners are clipped outside the captured view, so the image has no transparent pixels. */}
       <View style={styles.frame}>
         <View ref={cardRef} collapsable={false}>
@@ -43,7 +49,7 @@ export function CompletionCard({fast}: {fast: Fast}) {
                 size={48}
               />
               <ThemedText variant="display" color="onHeader" isCentered>
-                {t('dayCount', {count: getDaysDone(fast, fast.plannedEndAt)})}
+                {t('dayCount', {count: daysDone})}
               </ThemedText>
               <ThemedText variant="overline" color="ringProgress" isCentered>
                 {plan.title}
@@ -72,7 +78,7 @@ export function CompletionCard({fast}: {fast: Fast}) {
         isBusy={isPending}
         onPress={() => shareCard()}
       />
-    </Column>
+    </Section>
   );
 }
 

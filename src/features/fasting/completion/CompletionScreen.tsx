@@ -11,14 +11,13 @@ import {NotFoundScreen} from '@/components/NotFoundScreen';
 import {QueryContent} from '@/components/QueryContent';
 import {Screen} from '@/components/Screen';
 import {navigateBack, ScreenHeader} from '@/components/ScreenHeader';
-import {Section} from '@/components/Section';
 import {ThemedText} from '@/components/ThemedText';
 import {getPlan} from '@/content/plans/catalog';
 
+import {ArticleRow} from '../ArticleRow';
 import {BulletList} from '../BulletList';
 import {useCheckIns, useFast, useFastStage} from '../data/useFasts';
 import {formatDuration} from '../durationFormat';
-import {getArticleHref} from '../hrefs';
 import {LabeledCard} from '../LabeledCard';
 import {isWaterOnly} from '../planRules';
 import {getDaysDone, getFastProgress} from '../progress';
@@ -43,12 +42,13 @@ function Completion({fast}: {fast: Fast}) {
   const {t} = useTranslation(['fasting', 'common']);
   const {isOpen} = useFastStage(fast);
   if (isOpen) return <Redirect href="/fast" />;
+  const isFoodFast = fast.nonFoodSubject === null;
   return (
     <Screen
       isHeaderScrolling
       header={<CompletionHeader fast={fast} />}
       footer={<Button label={t('common:done')} onPress={navigateBack} />}>
-      {fast.nonFoodSubject === null && (
+      {isFoodFast && (
         <LabeledCard label={t('completion.returnTitle')} tone="emerald">
           <BulletList
             items={t(
@@ -65,22 +65,12 @@ function Completion({fast}: {fast: Fast}) {
         <ListRow
           icon="time"
           title={t('completion.openHistory')}
-          onPress={() => router.push(`/history/${fast.id}`)}
+          // History can delete the fast, so this screen must not stay below it.
+          onPress={() => router.replace(`/history/${fast.id}`)}
         />
-        {fast.nonFoodSubject === null && (
-          <ListRow
-            icon="restaurant"
-            tone="emerald"
-            title={t('articles.breakingAFast')}
-            onPress={() => router.push(getArticleHref('breaking-a-fast'))}
-          />
-        )}
+        {isFoodFast && <ArticleRow id="breaking-a-fast" />}
       </RowGroup>
-      {getDaysDone(fast, fast.plannedEndAt) > 0 && (
-        <Section title={t('card.title')}>
-          <CompletionCard fast={fast} />
-        </Section>
-      )}
+      <CompletionCard fast={fast} />
     </Screen>
   );
 }
@@ -90,6 +80,7 @@ function CompletionHeader({fast}: {fast: Fast}) {
   const {data: checkIns} = useCheckIns(fast.id);
   const {phase, elapsedMs} = getFastProgress(fast, fast.plannedEndAt);
   const outcome = phase === 'completed' ? 'completed' : 'ended_early';
+  const messageOutcome = fast.endAnswer === 'completed' ? 'completed' : outcome;
   const daysDone = getDaysDone(fast, fast.plannedEndAt);
   return (
     <ScreenHeader
@@ -106,8 +97,11 @@ function CompletionHeader({fast}: {fast: Fast}) {
         <ThemedText role="heading" variant="title" color="onHeader" isCentered>
           {t(`completion.${outcome}.title`)}
         </ThemedText>
-        <ThemedText color="onHeaderSecondary" isCentered>
-          {t(`completion.${outcome}.message`)}
+        <ThemedText
+          color="onHeaderSecondary"
+          isCentered
+          maxFontSizeMultiplier={1.5}>
+          {t(`completion.${messageOutcome}.message`)}
         </ThemedText>
       </Column>
       <HeaderStats

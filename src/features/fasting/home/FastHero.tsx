@@ -104,9 +104,11 @@ function OpenFastHero({fast, onCheckIn}: {fast: Fast; onCheckIn(): void}) {
   const {title, detail} = getTexts();
   return (
     <Row gap="xl" justify="center" isWrapping>
-      <Touchable label={t('hero.openTimer')} onPress={openTimer}>
-        <FastRing fast={fast} variant="compact" />
-      </Touchable>
+      <FastRing
+        fast={fast}
+        variant="compact"
+        action={{label: t('hero.openTimer'), onPress: openTimer}}
+      />
       <Column gap="md" style={styles.summary}>
         <Touchable
           label={[planTitle, title, detail].join(', ')}
@@ -126,7 +128,7 @@ function OpenFastHero({fast, onCheckIn}: {fast: Fast; onCheckIn(): void}) {
           />
         ) : (
           <Button
-            label={t('hero.viewFast')}
+            label={t('timer.open')}
             variant="onHeader"
             onPress={openTimer}
           />
@@ -204,7 +206,9 @@ function HeroMessage({
         <ThemedText variant="title" color="onHeader">
           {title}
         </ThemedText>
-        <ThemedText color="onHeaderSecondary">{message}</ThemedText>
+        <ThemedText color="onHeaderSecondary" maxFontSizeMultiplier={1.5}>
+          {message}
+        </ThemedText>
       </Column>
       {children}
     </Column>
@@ -225,6 +229,7 @@ function HeroTitles({eyebrow, title, detail, hasChevron}: HeroTitlesProps) {
         <ThemedText
           variant="label"
           color="onHeaderSecondary"
+          maxFontSizeMultiplier={1.5}
           style={styles.eyebrow}>
           {eyebrow}
         </ThemedText>
@@ -232,10 +237,17 @@ function HeroTitles({eyebrow, title, detail, hasChevron}: HeroTitlesProps) {
           <Icon name="chevron-forward" size={14} color="onHeaderSecondary" />
         )}
       </Row>
-      <ThemedText variant="title" color="onHeader" style={styles.title}>
+      <ThemedText
+        variant="title"
+        color="onHeader"
+        maxFontSizeMultiplier={1.25}
+        style={styles.title}>
         {title}
       </ThemedText>
-      <ThemedText variant="caption" color="onHeaderSecondary">
+      <ThemedText
+        variant="caption"
+        color="onHeaderSecondary"
+        maxFontSizeMultiplier={1.5}>
         {detail}
       </ThemedText>
     </>

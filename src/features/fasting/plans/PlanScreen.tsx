@@ -22,6 +22,7 @@ import {formatReference} from '@/lib/scripture/passage';
 import {useToday} from '@/services/ClockProvider';
 
 import {PLAN_APPEARANCE} from '../appearance';
+import {ArticleRow} from '../ArticleRow';
 import {BulletList} from '../BulletList';
 import {useOpenFast} from '../data/useFasts';
 import {getArticleHref} from '../hrefs';
@@ -50,11 +51,13 @@ export function PlanScreen({
           title={plan.title}
           titleStyle="compact"
           hasBackButton
-
           mountainHeight={90}>
           <Row gap="sm">
             <Icon name={icon} color="ringProgress" />
-            <ThemedText color="onHeader" style={{flexShrink: 1}}>
+            <ThemedText
+              color="onHeader"
+              maxFontSizeMultiplier={1.3}
+              style={{flexShrink: 1}}>
               {plan.summary}
             </ThemedText>
           </Row>
@@ -109,27 +112,9 @@ export function PlanScreen({
       <PlanDayList plan={plan} />
       <Section title={t('plan.articlesTitle')}>
         <RowGroup>
-          <ListRow
-            icon="school"
-            tone="sky"
-            title={t('articles.preparing')}
-            onPress={() => router.push(getArticleHref('preparing'))}
-          />
-          {plan.type === 'daniel' && (
-            <ListRow
-              icon="leaf"
-              tone="emerald"
-              title={t('articles.danielFoods')}
-              onPress={() => router.push(getArticleHref('daniel-foods'))}
-            />
-          )}
-          <ListRow
-            icon="phone-portrait"
-            title={t('articles.nonFood')}
-            onPress={() =>
-              router.push(getArticleHref('fasting-without-giving-up-food'))
-            }
-          />
+          <ArticleRow id="preparing" />
+          {plan.type === 'daniel' && <ArticleRow id="daniel-foods" />}
+          <ArticleRow id="fasting-without-giving-up-food" />
         </RowGroup>
       </Section>
       {isStarting && (
@@ -155,26 +140,26 @@ function PlanFooter({plan, onStart}: {plan: FastPlan; onStart(): void}) {
   if (openFast?.planId === plan.id) {
     return (
       <Button
-        label={t('plan.openTimer')}
+        label={t('timer.open')}
         icon="hourglass"
         onPress={() => router.dismissTo('/fast')}
       />
     );
   }
-  const isTooEarly = today < openingDate;
-  return (
-    <Button
-      label={
-        isTooEarly
-          ? t('lent.opensOn', {
-              date: formatLocalDate(openingDate, 'monthDayYear'),
-            })
-          : t('plan.start')
-      }
-      isDisabled={isTooEarly}
-      onPress={onStart}
-    />
-  );
+  if (today < openingDate) {
+    return (
+      <ThemedText
+        variant="label"
+        color="textSecondary"
+        isCentered
+        maxFontSizeMultiplier={1.5}>
+        {t('lent.opensOn', {
+          date: formatLocalDate(openingDate, 'monthDayYear'),
+        })}
+      </ThemedText>
+    );
+  }
+  return <Button label={t('plan.start')} onPress={onStart} />;
 }
 
 function LentDatesBanner() {

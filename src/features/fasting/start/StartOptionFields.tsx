@@ -10,7 +10,7 @@ import type {FastPlan} from '@/content/plans/types';
 import {INTENTION_LIMITS, NON_FOOD_SUBJECT_LIMITS} from '../limits';
 import {allowsEatingWindow} from '../planRules';
 import {EatingWindowFields} from './EatingWindowFields';
-import type {StartFormControl} from './startForm';
+import type {StartFormControl} from './useStartForm';
 
 interface StartOptionFieldsProps extends PropsWithChildren {
   plan: FastPlan;
@@ -58,6 +58,7 @@ export function StartOptionFields({
           label={t('start.subjectLabel')}
           placeholder={t('start.subjectPlaceholder')}
           maxLength={NON_FOOD_SUBJECT_LIMITS.max}
+          autoFocus
         />
       )}
       {children}
@@ -67,6 +68,11 @@ export function StartOptionFields({
         label={t('start.intentionLabel')}
         placeholder={t('start.intentionPlaceholder')}
         maxLength={INTENTION_LIMITS.max}
+        // One line that wraps as it grows. The return key closes the keyboard.
+        multiline
+        submitBehavior="blurAndSubmit"
+        returnKeyType="done"
+        style={{minHeight: 0}}
       />
     </>
   );

@@ -1,13 +1,11 @@
-import {zodResolver} from '@hookform/resolvers/zod';
 import {router} from 'expo-router';
 import {useState} from 'react';
-import {useForm, useFormState, useWatch} from 'react-hook-form';
+import {useFormState, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 
 import {Banner} from '@/components/Banner';
 import {Button} from '@/components/Button';
-import {FieldError} from '@/components/FieldError';
 import {Sheet} from '@/components/Sheet';
 import {ThemedText} from '@/components/ThemedText';
 import type {FastPlan} from '@/content/plans/types';
@@ -23,18 +21,19 @@ import {buildOpenFast, findStartRefusalReason} from '../fastRules';
 import {requiresSafetyNotice} from '../planRules';
 import {getFastDay} from '../progress';
 import type {Fast} from '../types';
+import {ErrorSummary} from './ErrorSummary';
 import {PreviousFastCard} from './PreviousFastCard';
 import {SafetyNoticeSheet} from './SafetyNoticeSheet';
 import type {StartExtension} from './startExtension';
-import {
-  createStartFormSchema,
-  getChosenStartAt,
-  type StartFormOutput,
-  type StartFormValues,
-} from './startForm';
 import {StartOptionFields} from './StartOptionFields';
 import {StartTimeFields, type StartChoice} from './StartTimeFields';
 import {useStartFast} from './useStartFast';
+import {
+  getChosenStartAt,
+  useStartForm,
+  type StartFormOutput,
+  type StartFormValues,
+} from './useStartForm';
 
 const ACKNOWLEDGED_PLANS_SETTING = defineSetting(
   'device',
@@ -80,20 +79,9 @@ export function StartSheet(props: StartSheetProps) {
     extension,
     props.onStarted,
   );
-  const {control, handleSubmit, setValue} = useForm<
-    StartFormValues,
-    unknown,
-    StartFormOutput
-  >({
-    resolver: zodResolver(createStartFormSchema(t)),
-    defaultValues: {
-      startChoice: getInitialStartChoice(props),
-      customStartAt: props.initialStartAt ?? currentMinute,
-      eatingWindow: null,
-      isNonFood: false,
-      nonFoodSubject: '',
-      intention: '',
-    },
+  const {control, handleSubmit, setValue} = useStartForm({
+    startChoice: getInitialStartChoice(props),
+    customStartAt: props.initialStartAt ?? currentMinute,
   });
   const [startChoice, customStartAt, intention, isNonFood, nonFoodSubject] =
     useWatch({
@@ -120,7 +108,6 @@ export function StartSheet(props: StartSheetProps) {
   const refusal = findRefusal(startAt);
   const refusalReason = invalidStartReason ?? refusal?.reason;
 
-  // On a small phone, the field with the error can be scrolled out of view.
   const hasError = !!refusalReason || Object.keys(errors).length > 0;
 
   const needsNotice =
@@ -193,7 +180,7 @@ export function StartSheet(props: StartSheetProps) {
           <PreviousFastCard planId={plan.id} />
         </StartOptionFields>
         {extension?.renderFields()}
-        {hasError && <FieldError message={t('start.checkFields')} />}
+        {hasError && <ErrorSummary message={t('start.checkFields')} />}
         <Button
           label={t(
             preview.startAt > currentMinute

@@ -7,7 +7,7 @@ import {TimestampField} from '@/components/DateTimeField';
 import {addLocalDays, toTimestamp} from '@/lib/dates/localDate';
 import {useTimeZone, useToday} from '@/services/ClockProvider';
 
-import type {StartFormControl, StartFormValues} from './startForm';
+import type {StartFormControl, StartFormValues} from './useStartForm';
 
 const MORNING_TIME = '06:00';
 

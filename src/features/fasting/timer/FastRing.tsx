@@ -1,8 +1,10 @@
 import {useIsFocused} from 'expo-router';
 import {useTranslation} from 'react-i18next';
 
+import type {Action} from '@/components/Banner';
 import {ProgressRing} from '@/components/ProgressRing';
 import {ThemedText, type ThemedTextProps} from '@/components/ThemedText';
+import {Touchable} from '@/components/Touchable';
 import {useClockValue} from '@/services/ClockProvider';
 import {DAY_MS, MINUTE_MS} from '@contracts/time';
 
@@ -18,10 +20,12 @@ const MIN_CLOCK_LENGTH = 'HH:mm:ss'.length;
 interface FastRingProps {
   fast: Fast;
   variant: keyof typeof RING_SIZES;
+  /** Makes the ring a button. */
+  action?: Action;
 }
 
 /** The only component that renders on every tick of the clock. */
-export function FastRing({fast, variant}: FastRingProps) {
+export function FastRing({fast, variant, action}: FastRingProps) {
   const {t} = useTranslation('fasting');
   const isFocused = useIsFocused();
   // Home stays mounted below other screens, where its ring needs no seconds.
@@ -47,22 +51,21 @@ export function FastRing({fast, variant}: FastRingProps) {
   const fontSize = Math.floor(
     (size * CLOCK_WIDTH_RATIO) / Math.max(clockText.length, MIN_CLOCK_LENGTH),
   );
+  const label = isScheduled
+    ? t('ring.scheduledLabel', {duration: formatDuration(delayMs, t)})
+    : t('ring.label', {
+        day: dayText,
+        elapsed: formatDuration(elapsedMs, t),
+        remaining,
+      });
 
-  return (
+  const ring = (
     <ProgressRing
       size={size}
       dayCount={fast.durationDays}
       fraction={1 - remainingMs / (fast.durationDays * DAY_MS)}
       color={phase === 'paused' ? 'onHeaderSecondary' : 'ringProgress'}
-      label={
-        isScheduled
-          ? t('ring.scheduledLabel', {duration: formatDuration(delayMs, t)})
-          : t('ring.label', {
-              day: dayText,
-              elapsed: formatDuration(elapsedMs, t),
-              remaining,
-            })
-      }>
+      label={label}>
       {(isScheduled || isLarge) && (
         <RingCaption>{isScheduled ? t('ring.startsIn') : dayText}</RingCaption>
       )}
@@ -86,6 +89,13 @@ export function FastRing({fast, variant}: FastRingProps) {
         </RingCaption>
       )}
     </ProgressRing>
+  );
+  if (!action) return ring;
+  // A button hides its content from screen readers, so the hint repeats the ring's label.
+  return (
+    <Touchable {...action} accessibilityHint={label}>
+      {ring}
+    </Touchable>
   );
 }
 

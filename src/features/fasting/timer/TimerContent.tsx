@@ -8,19 +8,19 @@ import {Section} from '@/components/Section';
 import {ThemedText} from '@/components/ThemedText';
 import {getPlan} from '@/content/plans/catalog';
 
+import {ArticleRow} from '../ArticleRow';
 import {BulletList} from '../BulletList';
 import {CheckInList} from '../check-in/CheckInList';
 import {useFastStage} from '../data/useFasts';
 import {Devotional} from '../Devotional';
-import {getArticleHref} from '../hrefs';
 import {LabeledCard} from '../LabeledCard';
 import {NotificationBanner} from '../notifications/NotificationBanner';
 import {getPlanDay} from '../planRules';
 import {ReadingRow} from '../ReadingRow';
 import type {Fast} from '../types';
 import type {FastSheetName} from './FastSheets';
-import {FastStatus} from './FastStatus';
 import {TimerActions} from './TimerActions';
+import {TimerStatus} from './TimerStatus';
 
 interface TimerContentProps {
   fast: Fast;
@@ -37,7 +37,7 @@ export function TimerContent({fast, extras, onOpenSheet}: TimerContentProps) {
   return (
     <>
       <NotificationBanner />
-      <FastStatus fast={fast} />
+      <TimerStatus fast={fast} />
       {!!fast.intention && (
         <LabeledCard label={t('timer.intentionLabel')} tone="amber">
           <ThemedText variant="quote">{fast.intention}</ThemedText>
@@ -94,38 +94,11 @@ function HelpLinks({fast, isScheduled}: {fast: Fast; isScheduled: boolean}) {
         title={t('timer.openWorship')}
         onPress={() => router.push('/worship')}
       />
-      {isScheduled && (
-        <ListRow
-          icon="school"
-          tone="sky"
-          title={t('articles.preparing')}
-          onPress={() => router.push(getArticleHref('preparing'))}
-        />
-      )}
-      {!isScheduled && isFoodFast && (
-        <ListRow
-          icon="school"
-          tone="sky"
-          title={t('articles.prayingWhenHungry')}
-          onPress={() => router.push(getArticleHref('praying-when-hungry'))}
-        />
-      )}
-      {!isFoodFast && (
-        <ListRow
-          icon="phone-portrait"
-          title={t('articles.nonFood')}
-          onPress={() =>
-            router.push(getArticleHref('fasting-without-giving-up-food'))
-          }
-        />
-      )}
+      {isScheduled && <ArticleRow id="preparing" />}
+      {!isScheduled && isFoodFast && <ArticleRow id="praying-when-hungry" />}
+      {!isFoodFast && <ArticleRow id="fasting-without-giving-up-food" />}
       {isFoodFast && getPlan(fast.planId).type === 'daniel' && (
-        <ListRow
-          icon="leaf"
-          tone="emerald"
-          title={t('articles.danielFoods')}
-          onPress={() => router.push(getArticleHref('daniel-foods'))}
-        />
+        <ArticleRow id="daniel-foods" />
       )}
     </RowGroup>
   );

@@ -1,6 +1,5 @@
-import {zodResolver} from '@hookform/resolvers/zod';
 import {useState} from 'react';
-import {useForm, useWatch} from 'react-hook-form';
+import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
 import {Button} from '@/components/Button';
@@ -15,12 +14,9 @@ import {isFastRefusal} from '@/features/fasting/data/FastRefusal';
 import {addPastFast} from '@/features/fasting/data/fastRepository';
 import {buildFast} from '@/features/fasting/fastRules';
 import {allowsEatingWindow} from '@/features/fasting/planRules';
-import {
-  createStartFormSchema,
-  type StartFormOutput,
-  type StartFormValues,
-} from '@/features/fasting/start/startForm';
+import {ErrorSummary} from '@/features/fasting/start/ErrorSummary';
 import {StartOptionFields} from '@/features/fasting/start/StartOptionFields';
+import {useStartForm} from '@/features/fasting/start/useStartForm';
 import {addLocalDays, toTimestamp} from '@/lib/dates/localDate';
 import {
   useCurrentMinute,
@@ -36,8 +32,7 @@ const DEFAULT_START_DAY_OFFSET = -7;
 const DEFAULT_START_TIME = '06:00';
 
 export function PastFastSheet({onClose}: {onClose(): void}) {
-  const {t} = useTranslation('history');
-  const {t: translateFasting} = useTranslation('fasting');
+  const {t} = useTranslation(['history', 'fasting']);
   const showToast = useToast();
   const now = useCurrentMinute();
   const today = useToday();
@@ -45,24 +40,13 @@ export function PastFastSheet({onClose}: {onClose(): void}) {
   const [plan, setPlan] = useState(getPlan('first-fast'));
   // The end follows the plan and the start until the user chooses one.
   const [chosenEndAt, setChosenEndAt] = useState<number | null>(null);
-  const {control, handleSubmit, setValue} = useForm<
-    StartFormValues,
-    unknown,
-    StartFormOutput
-  >({
-    resolver: zodResolver(createStartFormSchema(translateFasting)),
-    defaultValues: {
-      startChoice: 'custom',
-      customStartAt: toTimestamp(
-        addLocalDays(today, DEFAULT_START_DAY_OFFSET),
-        DEFAULT_START_TIME,
-        timeZone,
-      ),
-      eatingWindow: null,
-      isNonFood: false,
-      nonFoodSubject: '',
-      intention: '',
-    },
+  const {control, handleSubmit, setValue} = useStartForm({
+    startChoice: 'custom',
+    customStartAt: toTimestamp(
+      addLocalDays(today, DEFAULT_START_DAY_OFFSET),
+      DEFAULT_START_TIME,
+      timeZone,
+    ),
   });
   const [startAt, intention, nonFoodSubject] = useWatch({
     control,
@@ -100,7 +84,7 @@ export function PastFastSheet({onClose}: {onClose(): void}) {
       <Column gap="sm">
         <ThemedText variant="label" color="textSecondary">
           {t('add.planSummary', {
-            type: translateFasting(`types.${plan.type}`),
+            type: t(`fasting:types.${plan.type}`),
             dayCount: plan.durationDays,
           })}
         </ThemedText>
@@ -128,10 +112,7 @@ export function PastFastSheet({onClose}: {onClose(): void}) {
       />
       <StartOptionFields plan={plan} control={control} />
       {isFastRefusal(addition.error) && (
-        // On a small screen, the refusal itself has scrolled out of view.
-        <ThemedText variant="caption" color="rose" isCentered>
-          {t('add.refused')}
-        </ThemedText>
+        <ErrorSummary message={t('add.refused')} />
       )}
       <Button
         label={t('add.submit')}

@@ -94,13 +94,16 @@ export function HeatmapCard({months}: {months: MonthActivity[]}) {
       />
       <Column>{months.map(renderMonth)}</Column>
       {filter === 'all' && (
-        <Row aria-hidden gap="md" justify="flex-end" isWrapping>
+        <Row aria-hidden gap="md" isWrapping>
           {LEGEND_COUNTS.map(count => (
             <Row key={count} gap="xs">
               <View
                 style={[styles.cell, styles.legendCell, getCellFill(count)]}
               />
-              <ThemedText variant="footnote" color="textTertiary">
+              <ThemedText
+                variant="footnote"
+                color="textTertiary"
+                maxFontSizeMultiplier={1.3}>
                 {t('heatmap.legend', {count})}
               </ThemedText>
             </Row>

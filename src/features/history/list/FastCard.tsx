@@ -44,7 +44,10 @@ export function FastCard({fast, checkInCount}: FastSummary) {
         <Column gap="sm" isFlexible>
           <Column>
             <Row gap="sm">
-              <ThemedText variant="bodyStrong" style={{flex: 1}}>
+              <ThemedText
+                variant="bodyStrong"
+                maxFontSizeMultiplier={1.7}
+                style={{flex: 1}}>
                 {title}
               </ThemedText>
               <Icon name="chevron-forward" size={18} color="textTertiary" />

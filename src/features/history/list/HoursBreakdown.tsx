@@ -50,7 +50,10 @@ export function HoursBreakdown() {
         {segments.map(({label, fastingMs, backgroundColor}) => (
           <Row key={label} accessible gap="xs" style={styles.legendItem}>
             <View style={[styles.swatch, {backgroundColor}]} />
-            <ThemedText variant="caption" color="textSecondary">
+            <ThemedText
+              variant="caption"
+              color="textSecondary"
+              style={styles.legendLabel}>
               {t('breakdown.item', {label, hours: formatHours(fastingMs)})}
             </ThemedText>
           </Row>
@@ -64,6 +67,7 @@ const styles = StyleSheet.create({
   card: {gap: SPACING.md},
   bar: {height: 10, gap: 2, borderRadius: RADIUS.pill, overflow: 'hidden'},
   legend: {columnGap: SPACING.lg, rowGap: SPACING.xs},
-  legendItem: {minWidth: '45%'},
+  legendItem: {minWidth: '45%', maxWidth: '100%'},
+  legendLabel: {flexShrink: 1},
   swatch: {width: 8, height: 8, marginRight: 2, borderRadius: RADIUS.pill},
 });

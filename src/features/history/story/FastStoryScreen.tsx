@@ -1,7 +1,6 @@
 import {useLocalSearchParams} from 'expo-router';
 import {useTranslation} from 'react-i18next';
 
-import {Card} from '@/components/Card';
 import {Column} from '@/components/Layout';
 import {NotFoundScreen} from '@/components/NotFoundScreen';
 import {QueryContent} from '@/components/QueryContent';
@@ -9,6 +8,7 @@ import {ListScreen, Screen} from '@/components/Screen';
 import {ScreenHeader} from '@/components/ScreenHeader';
 import {SectionLabel} from '@/components/Section';
 import {ThemedText} from '@/components/ThemedText';
+import {LabeledCard} from '@/features/fasting/LabeledCard';
 
 import type {FastStory} from '../data/story';
 import {useFastStory} from '../data/useHistory';
@@ -59,12 +59,9 @@ function Story({story, onDelete}: {story: FastStory; onDelete(): void}) {
         <Column gap="md">
           <FastSummaryCard fast={fast} />
           {fast.intention !== '' && (
-            <Card>
-              <ThemedText role="heading" variant="overline" color="primary">
-                {t('story.intention')}
-              </ThemedText>
+            <LabeledCard label={t('story.intention')} tone="amber">
               <ThemedText variant="quote">{fast.intention}</ThemedText>
-            </Card>
+            </LabeledCard>
           )}
           <MoodCard
             title={t('mood.title')}

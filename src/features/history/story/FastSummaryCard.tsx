@@ -56,8 +56,8 @@ export function FastSummaryCard({fast}: {fast: Fast}) {
       <Row gap="sm" isWrapping>
         {endedAt === null && (
           <Button
-            label={t('story.openTimer')}
-            icon="timer-outline"
+            label={t('timer.open', {ns: 'fasting'})}
+            icon="hourglass"
             isCompact
             style={{flexGrow: 1}}
             onPress={() => router.navigate('/fast')}

@@ -12,7 +12,7 @@ import type {FastStory} from '../data/story';
 
 /** What came of the fast: the prayers since answered, the reflection and the share card. */
 export function StoryEnding({fast, entries}: FastStory) {
-  const {t} = useTranslation(['history', 'fasting']);
+  const {t} = useTranslation('history');
   const answeredEntries = entries.filter(entry => entry.type === 'answered');
   return (
     <Column gap="md" style={{paddingTop: SPACING.md}}>
@@ -25,11 +25,11 @@ export function StoryEnding({fast, entries}: FastStory) {
           </JournalLockGate>
         </Section>
       )}
-      {fast.endedAt !== null && <ReflectionCard fast={fast} />}
-      {fast.status === 'completed' && (
-        <Section title={t('fasting:card.title')}>
+      {fast.endedAt !== null && (
+        <>
+          <ReflectionCard fast={fast} />
           <CompletionCard fast={fast} />
-        </Section>
+        </>
       )}
     </Column>
   );

@@ -86,20 +86,22 @@ function HighlightRow({reference}: {reference: string}) {
       label={`${t('story.highlighted')}, ${title}`}
       onPress={() => openPassage(reference)}
       style={styles.highlight}>
-      <IconTile name="color-wand-outline" tone="amber" />
-      <Column isFlexible>
-        <ThemedText variant="caption" color="textTertiary">
-          {t('story.highlighted')}
-        </ThemedText>
-        <ThemedText variant="bodyStrong">{title}</ThemedText>
-        <PassageText
-          reference={reference}
-          variant="prose"
-          color="textSecondary"
-          numberOfLines={3}
-          isCitationHidden
-        />
-      </Column>
+      <Row gap="md">
+        <IconTile name="color-wand-outline" tone="amber" />
+        <Column isFlexible>
+          <ThemedText variant="caption" color="textTertiary">
+            {t('story.highlighted')}
+          </ThemedText>
+          <ThemedText variant="bodyStrong">{title}</ThemedText>
+        </Column>
+      </Row>
+      <PassageText
+        reference={reference}
+        variant="prose"
+        color="textSecondary"
+        numberOfLines={3}
+        isCitationHidden
+      />
     </Touchable>
   );
 }
@@ -115,10 +117,5 @@ const useStyles = createThemedStyles(({colors}) => ({
   },
   line: {flex: 1, width: 2, backgroundColor: colors.border},
   content: {paddingBottom: SPACING.xs},
-  highlight: {
-    flexDirection: 'row',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: 14,
-  },
+  highlight: {gap: SPACING.sm, padding: SPACING.lg},
 }));

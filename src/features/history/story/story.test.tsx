@@ -6,6 +6,7 @@ import {createTestServices} from '@test/fakes/createTestServices';
 import {
   createCheckIn,
   createCompletedFast,
+  createFast,
   insertFasts,
 } from '@test/fixtures/fasts';
 import {createJournalEntry, insertJournalEntries} from '@test/fixtures/journal';
@@ -113,6 +114,17 @@ it('keeps a typed reflection when the journal locks in the background', async ()
 
 it('offers the share card of a completed fast', async () => {
   await renderStory();
+
+  expect(
+    await screen.findByRole('button', {name: 'Share as an image'}),
+  ).toBeOnTheScreen();
+});
+
+it('offers the share card of a fast that ended early', async () => {
+  const {startAt} = FAST;
+  await renderStory({
+    fast: createFast({startAt, endedAt: startAt + 2 * DAY_MS}),
+  });
 
   expect(
     await screen.findByRole('button', {name: 'Share as an image'}),

@@ -1,5 +1,7 @@
+import {zodResolver} from '@hookform/resolvers/zod';
 import type {TFunction} from 'i18next';
-import type {Control} from 'react-hook-form';
+import {useForm, type Control} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 
 import {createTextSchema} from '@contracts/text';
@@ -36,7 +38,7 @@ export function getChosenStartAt(
 }
 
 /** Validates only the fields that the sheet shows, and outputs the options of `startFast`. */
-export function createStartFormSchema(t: TFunction<'fasting'>) {
+function createStartFormSchema(t: TFunction<'fasting'>) {
   const sharedFields = {
     startChoice: startChoiceSchema,
     customStartAt: z.number(),
@@ -75,3 +77,19 @@ export type StartFormControl = Control<
   unknown,
   StartFormOutput
 >;
+
+export function useStartForm(
+  initialStart: Pick<StartFormValues, 'startChoice' | 'customStartAt'>,
+) {
+  const {t} = useTranslation('fasting');
+  return useForm<StartFormValues, unknown, StartFormOutput>({
+    resolver: zodResolver(createStartFormSchema(t)),
+    defaultValues: {
+      ...initialStart,
+      eatingWindow: null,
+      isNonFood: false,
+      nonFoodSubject: '',
+      intention: '',
+    },
+  });
+}

@@ -15,7 +15,7 @@ import {getEatingWindowState} from '../eatingWindow';
 import type {EatingWindow, Fast} from '../types';
 
 /** What applies right now: a pause, a rest day or the eating window. */
-export function FastStatus({fast}: {fast: Fast}) {
+export function TimerStatus({fast}: {fast: Fast}) {
   const {t} = useTranslation('fasting');
   const formatTimestamp = useFormatTimestamp();
   const {phase, resumeAt} = useFastStage(fast);
