@@ -17,6 +17,7 @@ import type {Setting} from '@/lib/settings/setting';
 import {App} from '@/shell/App';
 
 import {setAppState} from './appState';
+import {expectLabeledControls} from './controls';
 import {
   createTestServices,
   type TestServices,
@@ -86,6 +87,8 @@ export function restartApp(services: TestServices, url = '/') {
 /** Waits until the control with this accessible name is enabled, and presses it. */
 export async function pressControl(name: string | RegExp, role = 'button') {
   const control = await screen.findByRole(role, {name, disabled: false});
+  // The press may close a sheet or a dialog, which the check after the test would then miss.
+  expectLabeledControls();
   // The block discards the promise of an async handler, which may be waiting for a dialog.
   await act(async () => {
     fireEvent.press(control);

@@ -7,15 +7,31 @@ function fetchWithoutKeepAlive(input, options) {
   return fetch(request);
 }
 
-/** Saves Node's fetch API, which Expo's preset replaces, so that setupScreens can restore it. */
 module.exports = class ScreenEnvironment extends ReactNativeEnvironment {
+  timeouts = [];
+
   async setup() {
     await super.setup();
+    this.global.setTimeout = (...args) => {
+      const timeout = setTimeout(...args);
+      this.timeouts.push(new WeakRef(timeout));
+      return timeout;
+    };
+    // Expo's preset replaces Node's fetch API, and setupScreens restores it from here.
     this.global.nodeFetchApi = {
       fetch: fetchWithoutKeepAlive,
       Headers,
       Request,
       Response,
     };
+  }
+
+  /**
+   * Clears the timeouts that would keep the worker alive: that of a Firestore write, which never
+   * settles once its client is terminated, and React Query's garbage collection.
+   */
+  async teardown() {
+    this.timeouts.forEach(timeout => clearTimeout(timeout.deref()));
+    await super.teardown();
   }
 };

@@ -1,0 +1,54 @@
+import {isHiddenFromAccessibility, screen} from '@testing-library/react-native';
+import type {ReactTestInstance} from 'react-test-renderer';
+
+/** A native view with one of these props responds to the user. Pressable sets `onClick`. */
+const HANDLER_PROPS = [
+  'onClick',
+  'onPress',
+  'onLongPress',
+  'onChange',
+  'onChangeText',
+  'onAccessibilityAction',
+  'onAccessibilityTap',
+];
+
+function isControl({type, props}: ReactTestInstance) {
+  return (
+    typeof type === 'string' &&
+    (type === 'TextInput' || HANDLER_PROPS.some(name => props[name]))
+  );
+}
+
+function getText(node: ReactTestInstance | string): string {
+  return typeof node === 'string' ? node : node.children.map(getText).join('');
+}
+
+function getRole({type, props}: ReactTestInstance) {
+  return type === 'TextInput'
+    ? 'textbox'
+    : (props.role ?? props.accessibilityRole);
+}
+
+function getLabel(element: ReactTestInstance) {
+  const {type, props} = element;
+  // A screen reader reads the content of a Text.
+  const defaultLabel = type === 'Text' ? getText(element) : undefined;
+  return props['aria-label'] ?? props.accessibilityLabel ?? defaultLabel;
+}
+
+/** Describes each rendered control that a screen reader reaches and that lacks a role or a label. */
+export function listUnlabeledControls() {
+  return screen.UNSAFE_root.findAll(isControl)
+    .filter(element => !getRole(element) || !getLabel(element))
+    .filter(element => !isHiddenFromAccessibility(element))
+    .map(element => ({
+      type: element.type,
+      role: getRole(element),
+      label: getLabel(element),
+      text: getText(element),
+    }));
+}
+
+export function expectLabeledControls() {
+  expect(listUnlabeledControls()).toEqual([]);
+}
