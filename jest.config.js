@@ -21,21 +21,17 @@ module.exports = {
       [`${SERVER_DIRECTORIES}/**/*.test.ts`],
       [SERIAL_PATTERN],
     ),
-    createScreenProject(
-      'ios',
-      'ios',
-      ['<rootDir>/**/*.test.tsx'],
-      [SERIAL_PATTERN],
-    ),
-    createScreenProject(
-      'android',
-      'android',
-      ['<rootDir>/**/*.test.tsx'],
-      [SERIAL_PATTERN],
-    ),
     createNodeProject('serial-server', ['<rootDir>/**/*.serial.test.ts']),
-    createScreenProject('serial-ios', 'ios', [
-      '<rootDir>/**/*.serial.test.tsx',
+    ...['ios', 'android'].flatMap(platform => [
+      createScreenProject(
+        platform,
+        platform,
+        ['<rootDir>/**/*.test.tsx'],
+        [SERIAL_PATTERN],
+      ),
+      createScreenProject(`serial-${platform}`, platform, [
+        '<rootDir>/**/*.serial.test.tsx',
+      ]),
     ]),
   ],
 };

@@ -1,7 +1,7 @@
 import {runCommand, runMain} from '../process';
 
 /** These projects share the emulators' data, so their files run one at a time. */
-const SERIAL_PROJECTS = ['serial-ios', 'serial-server'];
+const SERIAL_PROJECTS = ['serial-ios', 'serial-android', 'serial-server'];
 
 runMain(async () => {
   const args = process.argv.slice(2);
