@@ -3,6 +3,8 @@ import {expect, type Page} from '@playwright/test';
 
 export async function expectNoSeriousViolation(page: Page, name: string) {
   const {violations} = await new AxeBuilder({page})
+    // The default mode, which is for cross-origin frames, opens a new page for every run.
+    .setLegacyMode()
     // A phone has no keyboard focus order, and its scroll views need none.
     .disableRules(['aria-hidden-focus', 'scrollable-region-focusable'])
     .analyze();
