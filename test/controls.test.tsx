@@ -14,7 +14,11 @@ describe('the role and label check', () => {
   afterEach(cleanup);
 
   test.each([
-    ['a button without a label', Pressable, {role: 'button'}],
+    [
+      'an icon button without a label',
+      Pressable,
+      {role: 'button', children: <Text aria-hidden>×</Text>},
+    ],
     ['a button without a role', Pressable, {'aria-label': 'Start'}],
     ['a link without a role', Text, {onPress: handler, children: 'John 1'}],
     ['a field without a label', TextInput, {}],

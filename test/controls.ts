@@ -19,8 +19,12 @@ function isControl({type, props}: ReactTestInstance) {
   );
 }
 
+/** Leaves out hidden text, such as the glyph of an icon. */
 function getText(node: ReactTestInstance | string): string {
-  return typeof node === 'string' ? node : node.children.map(getText).join('');
+  if (typeof node === 'string') {
+    return node;
+  }
+  return node.props['aria-hidden'] ? '' : node.children.map(getText).join('');
 }
 
 function getRole({type, props}: ReactTestInstance) {
@@ -30,10 +34,9 @@ function getRole({type, props}: ReactTestInstance) {
 }
 
 function getLabel(element: ReactTestInstance) {
-  const {type, props} = element;
-  // A screen reader reads the content of a Text.
-  const defaultLabel = type === 'Text' ? getText(element) : undefined;
-  return props['aria-label'] ?? props.accessibilityLabel ?? defaultLabel;
+  const {props} = element;
+  // Without a label, a screen reader reads the text inside the control.
+  return props['aria-label'] ?? props.accessibilityLabel ?? getText(element);
 }
 
 /** Describes each rendered control that a screen reader reaches and that lacks a role or a label. */
@@ -45,7 +48,6 @@ export function listUnlabeledControls() {
       type: element.type,
       role: getRole(element),
       label: getLabel(element),
-      text: getText(element),
     }));
 }
 
