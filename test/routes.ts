@@ -14,17 +14,17 @@ const SAMPLE_PARAMETERS = {
   '[code]': 'ABC234',
 };
 
-function toSamplePath(routeFile: string) {
+function toSamplePath(routeFile: string, parameters: Record<string, string>) {
   const path = routeFile.replace(/\(tabs\)\/|\/?index\.tsx$|\.tsx$/g, '');
-  const entry = Object.entries(SAMPLE_PARAMETERS).find(([pattern]) =>
+  const entry = Object.entries(parameters).find(([pattern]) =>
     path.includes(pattern),
   );
   return `/${entry ? path.replace(/\[\w+\]/, entry[1]) : path}`;
 }
 
-/** Returns one path for each route file in app/. */
-export function listRoutePaths() {
+/** Returns one path for each route file in app/. `overrides` replaces sample values, as in `{'[code]': code}`. */
+export function listRoutePaths(overrides: Record<string, string> = {}) {
   return readdirSync('app', {recursive: true, encoding: 'utf8'})
     .filter(file => file.endsWith('.tsx') && !file.endsWith('_layout.tsx'))
-    .map(toSamplePath);
+    .map(file => toSamplePath(file, {...SAMPLE_PARAMETERS, ...overrides}));
 }
