@@ -26,3 +26,8 @@ test('crash', async ({page}) => {
   await pressControl(page, 'Go to Home');
   await expect(page.getByRole('tab', {name: 'Home'})).toBeVisible();
 });
+
+test('tab bar and header tabs', async ({page}) => {
+  await openApp(page, '/community');
+  await captureScreen(page, 'shell/tabs');
+});
