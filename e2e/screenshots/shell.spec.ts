@@ -27,7 +27,13 @@ test('crash', async ({page}) => {
   await expect(page.getByRole('tab', {name: 'Home'})).toBeVisible();
 });
 
-test('tab bar and header tabs', async ({page}) => {
+test('tab bar', async ({page}) => {
   await openApp(page, '/community');
-  await captureScreen(page, 'shell/tabs');
+  await captureScreen(page, 'shell/tab-bar');
+});
+
+test('header tabs', async ({page}) => {
+  await openApp(page, '/history');
+  await page.getByText('No fasts yet').waitFor();
+  await captureScreen(page, 'shell/header-tabs');
 });

@@ -91,6 +91,7 @@ function Dialog({
       <View style={styles.container}>
         <View style={styles.card}>
           <ScrollView
+            persistentScrollbar
             style={styles.scrollView}
             contentContainerStyle={styles.content}>
             <IconTile
@@ -105,7 +106,10 @@ function Dialog({
               maxFontSizeMultiplier={1.4}>
               {title}
             </ThemedText>
-            <ThemedText color="textSecondary" isCentered>
+            <ThemedText
+              color="textSecondary"
+              isCentered
+              maxFontSizeMultiplier={1.6}>
               {message}
             </ThemedText>
           </ScrollView>
