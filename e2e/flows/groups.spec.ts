@@ -31,7 +31,9 @@ test('a leader takes a group from its invite to its completion, and sees a membe
   test.slow();
   const memberContext = await browser.newContext();
   const memberPage = await memberContext.newPage();
-  const [startDate, secondDate, dateAfterEnd] = [2, 3, 5].map(getDateFromNow);
+  const [firstChoiceDate, startDate, secondDate, dateAfterEnd] = [
+    2, 3, 4, 6,
+  ].map(getDateFromNow);
   const setClocks = (now: string) =>
     Promise.all([setClock(leaderPage, now), setClock(memberPage, now)]);
 
@@ -45,7 +47,7 @@ test('a leader takes a group from its invite to its completion, and sees a membe
       await leaderPage.getByLabel('Group name').fill('Grace Chapel');
       await pressControl(leaderPage, /^Plan, /);
       await pressControl(leaderPage, /^A First Fast/, 'radio');
-      await leaderPage.getByLabel('Start date').fill(startDate);
+      await leaderPage.getByLabel('Start date').fill(firstChoiceDate);
       await pressControl(leaderPage, 'Create group');
       const codeLabel = await leaderPage
         .getByRole('img', {name: /^Group code/})
@@ -75,6 +77,15 @@ test('a leader takes a group from its invite to its completion, and sees a membe
     await pressControl(leaderPage, 'Fast with the group');
     await pressControl(leaderPage, 'Schedule fast');
     await pressControl(leaderPage, /^Fasting with, Grace Chapel/);
+  });
+
+  await test.step('the leader postpones the start, and their own fast with it', async () => {
+    await pressControl(leaderPage, 'Group options');
+    await pressControl(leaderPage, 'Change plan or date');
+    await leaderPage.getByLabel('Start date').fill(startDate);
+    await pressControl(leaderPage, 'Save');
+    await pressControl(leaderPage, /^Move it to/);
+    await expectText(leaderPage, 'Open my fast');
   });
 
   await test.step('on day 2 the member catches up, and each sees the other', async () => {

@@ -60,7 +60,7 @@ describe('a form whose action cannot be queued', () => {
 });
 
 test.each([
-  ['Group options', 'Set the next fast', 'Save'],
+  ['Group options', 'Change plan or date', 'Save'],
   ['Group options', 'Replace the code', 'Replace code'],
   ['Group options', 'Leave the group', 'Leave'],
   ['Group options', 'Delete the group', 'Delete for everyone'],
@@ -81,6 +81,25 @@ test.each([
     ).toBeOnTheScreen();
   },
 );
+
+test('a queued change that the server refuses names the action and the cause', async () => {
+  const {group, leader, member} = await createGroupWithMember();
+  const services = await renderGroup(group, leader);
+  await setOnline(services, false);
+  await pressMenuItem('Replace the code');
+  await pressControl('Replace code');
+  await leader.call('updateGroup', {
+    groupId: group.id,
+    change: {type: 'transfer_leadership', userId: member.userId},
+  });
+  await setOnline(services, true);
+
+  expect(
+    await screen.findByText(
+      'Replace the code: Only the group’s leader can do that.',
+    ),
+  ).toBeOnTheScreen();
+});
 
 test('a link that cannot be stored leaves the fast unlinked', async () => {
   const {group, member} = await createGroupWithMember();

@@ -6,6 +6,7 @@ import type {Fast} from '@/features/fasting/types';
 import {
   addLocalDays,
   countDaysBetween,
+  toLocalDate,
   toTimestamp,
   type LocalDate,
 } from '@/lib/dates/localDate';
@@ -28,6 +29,20 @@ export function buildGroupFast(
   if (!plan) return null;
   const startAt = toTimestamp(startDate, '00:00', timeZone);
   return buildFast('group', startAt, {planId: plan.id, timeZone});
+}
+
+/** Returns whether `fast` has yet to start, with another plan or date than the group's. */
+export function isOffGroupSchedule(
+  fast: Fast,
+  {planId, startDate}: GroupSchedule,
+  now: number,
+  timeZone: string,
+): boolean {
+  return (
+    fast.startAt > now &&
+    (fast.planId !== planId ||
+      toLocalDate(fast.startAt, timeZone) !== startDate)
+  );
 }
 
 export function getLastDate(plan: FastPlan, startDate: LocalDate): LocalDate {

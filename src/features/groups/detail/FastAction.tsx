@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 
 import {Button} from '@/components/Button';
 import {useConfirm} from '@/components/Dialog';
-import {ThemedText} from '@/components/ThemedText';
 import {useToast} from '@/components/Toast';
 import {updateFast} from '@/features/fasting/data/fastRepository';
 import {useOpenFast} from '@/features/fasting/data/useFasts';
@@ -16,6 +15,9 @@ import {useDatabaseMutation} from '@/services/storage';
 import type {Group} from '@contracts/groups';
 
 import {useLinkedGroupId} from '../data/useFastLink';
+import {isOffGroupSchedule} from '../schedule';
+import {FooterHint} from './FooterHint';
+import {RescheduleAction} from './RescheduleAction';
 
 interface FastActionProps {
   group: Group;
@@ -40,8 +42,21 @@ export function FastAction({
   const refusalReason = useClockValue(({now}) =>
     findStartRefusalReason(groupFast, now),
   );
+  const isOffSchedule = useClockValue(
+    ({now, timeZone}) =>
+      !!openFast && isOffGroupSchedule(openFast, group, now, timeZone),
+  );
 
   if (isPending) return null;
+  if (openFast && isLinked && isOffSchedule && !refusalReason) {
+    return (
+      <RescheduleAction
+        fast={openFast}
+        groupFast={groupFast}
+        onStart={onStart}
+      />
+    );
+  }
   if (isLinked) {
     return (
       <Button
@@ -54,9 +69,13 @@ export function FastAction({
   }
   if (refusalReason === 'startTooEarly') {
     return userId === group.leaderId ? (
-      <Button label={t('menu.plan')} icon="calendar" onPress={onSetNextFast} />
+      <Button
+        label={t('fast.setNext')}
+        icon="calendar"
+        onPress={onSetNextFast}
+      />
     ) : (
-      <Hint>{t('fast.finished')}</Hint>
+      <FooterHint>{t('fast.finished')}</FooterHint>
     );
   }
   if (openFast?.planId === groupFast.planId) {
@@ -65,9 +84,9 @@ export function FastAction({
   if (refusalReason === 'startTooLate') {
     const opensAt = groupFast.startAt - MAX_START_DELAY_MS;
     return (
-      <Hint>
+      <FooterHint>
         {t('fast.opensOn', {date: formatTimestamp(opensAt, 'monthDayYear')})}
-      </Hint>
+      </FooterHint>
     );
   }
   return <Button label={t('fast.start')} icon="flame" onPress={onStart} />;
@@ -110,7 +129,7 @@ function LinkFastButton({
 
   return (
     <>
-      <Hint>{t('fast.linkHint')}</Hint>
+      <FooterHint>{t('fast.linkHint')}</FooterHint>
       <Button
         label={t('fast.link')}
         icon="link"
@@ -118,17 +137,5 @@ function LinkFastButton({
         onPress={linkFast}
       />
     </>
-  );
-}
-
-function Hint({children}: {children: string}) {
-  return (
-    <ThemedText
-      variant="label"
-      color="textSecondary"
-      isCentered
-      maxFontSizeMultiplier={1.4}>
-      {children}
-    </ThemedText>
   );
 }

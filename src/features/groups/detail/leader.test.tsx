@@ -33,7 +33,7 @@ async function saveText(menuItem, label, text) {
 }
 
 async function choosePlan(name) {
-  await pressMenuItem('Set the next fast');
+  await pressMenuItem('Change plan or date');
   await pressControl(/^Plan, /);
   await pressControl(name, 'radio');
 }
@@ -92,7 +92,7 @@ test('a Lent group starts on Ash Wednesday', async () => {
 
 test('refuses a start more than a year ahead', async () => {
   await renderAsLeader();
-  await pressMenuItem('Set the next fast');
+  await pressMenuItem('Change plan or date');
   await fillField('Start date', getDateFromNow(400));
   await pressControl('Save');
 

@@ -33,7 +33,7 @@ export function ScheduleSheet({
 
   return (
     <Sheet
-      title={t('menu.plan')}
+      title={t('form.planTitle')}
       subtitle={t('form.planSubtitle')}
       onClose={onClose}>
       <ScheduleFields

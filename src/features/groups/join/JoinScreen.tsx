@@ -1,4 +1,4 @@
-import {router, useLocalSearchParams} from 'expo-router';
+import {Redirect, router, useLocalSearchParams} from 'expo-router';
 import {useTranslation} from 'react-i18next';
 
 import {Button} from '@/components/Button';
@@ -9,15 +9,18 @@ import {ListRow} from '@/components/ListRow';
 import {Screen} from '@/components/Screen';
 import {navigateBack, ScreenHeader} from '@/components/ScreenHeader';
 import {ThemedText} from '@/components/ThemedText';
+import {ErrorBanner} from '@/features/account/auth/ErrorBanner';
 import {GuestInvitation} from '@/features/account/GuestInvitation';
 import {useAccount} from '@/features/account/useAccount';
 import {useErrorMessage} from '@/features/account/useErrorMessage';
+import type {ServerErrorReason} from '@/lib/server/serverError';
 import {groupCodeSchema} from '@contracts/groupCode';
+import {MAX_MEMBER_COUNT} from '@contracts/groups';
 
 import {useGroupRequest} from '../data/useGroupActions';
+import {useGroups} from '../data/useGroups';
 import {CodeTiles} from '../invite/CodeTiles';
 import {getGroupHref, returnToGroupList} from '../navigation';
-import {JoinErrorBanner} from './JoinErrorBanner';
 
 const JOIN_FACTS = [
   {key: 'name', icon: 'person', tone: 'sky'},
@@ -29,19 +32,11 @@ const JOIN_FACTS = [
 export function JoinScreen() {
   const {t} = useTranslation('groups');
   const member = useAccount();
-  const getErrorMessage = useErrorMessage();
   const code = groupCodeSchema.safeParse(useLocalSearchParams().code).data;
 
   if (!code) {
     return (
-      <Screen header={<JoinHeader />}>
-        <EmptyContent
-          icon="link"
-          title={getErrorMessage('group_not_found')}
-          message={t('join.linkInvalid')}
-          action={{label: t('gone.action'), onPress: returnToGroupList}}
-        />
-      </Screen>
+      <RefusedInvite reason="group_not_found" message={t('join.linkInvalid')} />
     );
   }
   if (!member) {
@@ -75,6 +70,27 @@ function JoinHeader({code}: {code?: string}) {
   );
 }
 
+function RefusedInvite({
+  reason,
+  message,
+}: {
+  reason: ServerErrorReason;
+  message: string;
+}) {
+  const {t} = useTranslation('groups');
+  const getErrorMessage = useErrorMessage();
+  return (
+    <Screen header={<JoinHeader />}>
+      <EmptyContent
+        icon={reason === 'group_full' ? 'people' : 'link'}
+        title={getErrorMessage(reason)}
+        message={message}
+        action={{label: t('gone.action'), onPress: returnToGroupList}}
+      />
+    </Screen>
+  );
+}
+
 function JoinConfirmation({
   code,
   displayName,
@@ -91,13 +107,28 @@ function JoinConfirmation({
       returnToGroupList();
     }
   });
+  const {status, documents} = useGroups();
+  const joinedGroup = documents?.find(group => group.code === code);
+  // A saved copy can predate a removal, and after a tap on "Join group" the request navigates.
+  if (joinedGroup && status === 'live' && !request.input) {
+    return <Redirect href={getGroupHref(joinedGroup.id)} />;
+  }
+  const reason = request.error?.reason;
+  if (reason === 'group_not_found' || reason === 'group_full') {
+    return (
+      <RefusedInvite
+        reason={reason}
+        message={t(`join.${reason}`, {count: MAX_MEMBER_COUNT})}
+      />
+    );
+  }
   return (
     <Screen
       isHeaderScrolling
       header={<JoinHeader code={code} />}
       footer={
         <>
-          <JoinErrorBanner error={request.error} />
+          <ErrorBanner error={request.error} />
           <Button
             label={t(request.isPending ? 'join.busy' : 'join.submit')}
             isBusy={request.isPending}

@@ -71,8 +71,9 @@ test('shows "Group is full" for the 201st member', async () => {
 
 test('a member of a full group joins again and is still listed once', async () => {
   const {group, member} = await createFullGroup();
-  await renderSignedIn({account: member, url: `/join/${group.code}`});
-  await pressControl('Join group');
+  await renderSignedIn({account: member, url: GROUP_LIST_URL});
+  await screen.findByText(group.name);
+  await submitCode(group.code);
 
   expect(await screen.findByText('See and search all 200')).toBeOnTheScreen();
   expect(screen.getAllByText('Boaz')).toHaveLength(1);
@@ -114,6 +115,23 @@ test('a link keeps its code through onboarding and sign-in, and asks before join
 
   await findGroupScreen();
   expect((await readGroup(group)).memberIds).toContain(account.userId);
+});
+
+test('a member’s own invite link opens the group without a question', async () => {
+  const account = await createAccount();
+  const group = await createGroup(account);
+  await renderSignedIn({account, url: `/join/${group.code}`});
+
+  expect(await findGroupScreen()).toBeOnTheScreen();
+});
+
+test('a link with a replaced code leads on to the user’s groups', async () => {
+  await renderSignedIn({url: '/join/000000'});
+  await pressControl('Join group');
+  await screen.findByText('Group not found');
+  await pressControl('Go to my groups');
+
+  expect(await screen.findByText('Fast together')).toBeOnTheScreen();
 });
 
 test('explains a truncated link', async () => {

@@ -5,6 +5,7 @@ import {Button} from '@/components/Button';
 import {RowGroup} from '@/components/Card';
 import {EmptyContent} from '@/components/EmptyContent';
 import {ListRow} from '@/components/ListRow';
+import {LoadError} from '@/components/QueryContent';
 import {Screen} from '@/components/Screen';
 import {CardSkeleton} from '@/components/Skeleton';
 import {useToday} from '@/services/ClockProvider';
@@ -41,6 +42,7 @@ export function GroupsView({header}: {header: ReactNode}) {
         {[...currentGroups, ...finishedGroups].map(group => (
           <GroupCard key={group.id} group={group} />
         ))}
+        {!documents && status === 'loading' && <CardSkeleton cardCount={1} />}
         {documents?.length === 0 ? (
           <EmptyContent
             icon="people"
@@ -68,12 +70,10 @@ export function GroupsView({header}: {header: ReactNode}) {
             />
           </RowGroup>
         )}
-        {!documents &&
-          (isOffline ? (
-            <OfflineContent subject="groups" onRetry={refresh} />
-          ) : (
-            <CardSkeleton cardCount={2} />
-          ))}
+        {!documents && isOffline && (
+          <OfflineContent subject="groups" onRetry={refresh} />
+        )}
+        {status === 'denied' && <LoadError onRetry={refresh} />}
       </Screen>
       {sheet === 'join' && <JoinSheet onClose={() => setSheet(null)} />}
       {sheet === 'create' && (
