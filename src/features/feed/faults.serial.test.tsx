@@ -1,8 +1,11 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import {setLogLevel} from 'firebase/firestore';
 
 import {Session} from '@/features/account/session/Session';
 import {ServerError} from '@/lib/server/serverError';
 import {HOUR_MS} from '@contracts/time';
+import {exhaustRateLimit, updateAccountState} from '@test/emulator/accounts';
+import {adminFirestore} from '@test/emulator/adminFirestore';
 import {deleteAllPosts, insertPost} from '@test/emulator/posts';
 import {
   renderMember,
@@ -11,18 +14,33 @@ import {
   waitForServer,
 } from '@test/feed';
 import {failNextQueueWrite, SAVE_FAILED_TEXT} from '@test/queueFaults';
-import {fillField, pressControl, resumeAfter} from '@test/renderApp';
+import {
+  fillField,
+  pressControl,
+  restartApp,
+  resumeAfter,
+} from '@test/renderApp';
 
 const MESSAGE_LABEL = 'Message for the feed (optional)';
+
+// The SDK warns about each denied write.
+setLogLevel('error');
 
 beforeEach(deleteAllPosts);
 afterEach(() => jest.restoreAllMocks());
 
 async function renderOfflineFeed() {
-  await insertPost({displayName: 'Boaz'});
-  const {services} = await renderMember('/community');
+  const post = await insertPost({displayName: 'Boaz'});
+  const {services, account} = await renderMember('/community');
   await screen.findByText('Boaz');
   await setOnline(services, false);
+  return {services, account, post};
+}
+
+async function fillReportSheet() {
+  await pressControl('Options for Boaz’s post');
+  await pressControl(/^Report this post/);
+  await pressControl('Spam or advertising', 'radio');
 }
 
 async function renderOfflineFast() {
@@ -60,9 +78,7 @@ test('a pray that cannot be queued is not shown as prayed', async () => {
 
 test('a report that cannot be queued keeps its reason', async () => {
   await renderOfflineFeed();
-  await pressControl('Options for Boaz’s post');
-  await pressControl(/^Report this post/);
-  await pressControl('Spam or advertising', 'radio');
+  await fillReportSheet();
   failNextQueueWrite();
   await pressControl('Send report');
 
@@ -70,6 +86,47 @@ test('a report that cannot be queued keeps its reason', async () => {
   expect(
     screen.getByRole('radio', {name: 'Spam or advertising'}),
   ).toBeChecked();
+});
+
+test('a refused pray names the cause and is undone', async () => {
+  const {services, account} = await renderOfflineFeed();
+  await pressControl('Pray for Boaz');
+  await screen.findByText('1 praying');
+  await updateAccountState(account, {isSuspended: true});
+  await setOnline(services, true);
+
+  await screen.findByText(
+    'We couldn’t tell them that you prayed. This account has been suspended.',
+  );
+  await screen.findByRole('button', {name: 'Pray for Boaz'});
+  expect(screen.queryByText('1 praying')).toBeNull();
+});
+
+test('a refused report names the cause and shows the post again', async () => {
+  const {services, account} = await renderOfflineFeed();
+  await fillReportSheet();
+  await pressControl('Send report');
+  await screen.findByText(/^Thank you/);
+  await updateAccountState(account, {isSuspended: true});
+  await setOnline(services, true);
+
+  await screen.findByText(
+    'Your report could not be sent. This account has been suspended.',
+  );
+  expect(await screen.findByText('Boaz')).toBeOnTheScreen();
+});
+
+test('a pray that is refused after a restart is reported on Home', async () => {
+  const {services, post} = await renderOfflineFeed();
+  await pressControl('Pray for Boaz');
+  await screen.findByText('1 praying');
+  await adminFirestore.doc(`feedPosts/${post.id}`).delete();
+  await restartApp(services, '/');
+  await setOnline(services, true);
+
+  expect(
+    await screen.findByText(/That post is no longer in the feed\.$/),
+  ).toBeOnTheScreen();
 });
 
 test('a message that cannot be stored keeps its text', async () => {
@@ -81,6 +138,19 @@ test('a message that cannot be stored keeps its text', async () => {
 
   await screen.findByText(SAVE_FAILED_TEXT);
   expect(screen.getByLabelText(MESSAGE_LABEL)).toHaveDisplayValue('For rain');
+});
+
+test('a refused post names the cause', async () => {
+  const {services, account} = await renderOfflineFast();
+  await exhaustRateLimit(account, 'publishPost');
+  await resumeAfter(services, HOUR_MS);
+  await setOnline(services, true);
+
+  expect(
+    await screen.findByText(
+      /^Your fast could not be shared\. You’ve done that too often/,
+    ),
+  ).toBeOnTheScreen();
 });
 
 test('the switch stays on when turning sharing off cannot be stored', async () => {

@@ -11,8 +11,7 @@ export const account = {
       'A free account opens the community. Everything else in Horeb works without one.',
     feed: {
       title: 'Pray for one another',
-      message:
-        'See who is fasting right now, in your country and around the world.',
+      message: 'See who is fasting right now around the world.',
     },
     groups: {
       title: 'Fast with your church',
@@ -25,7 +24,7 @@ export const account = {
   },
   fields: {
     email: 'Email',
-    emailInvalid: 'Enter an email address, like name@example.com.',
+    emailInvalid: 'Enter your whole email address.',
     password: 'Password',
     passwordMissing: 'Enter your password.',
     passwordHint: 'At least {{min}} characters.',
@@ -83,8 +82,7 @@ export const account = {
   },
   resetPassword: {
     title: 'Reset password',
-    intro:
-      'Enter the email address of your account, and we’ll send you a link to choose a new password.',
+    intro: 'We’ll email you a link to choose a new password.',
     submit: 'Send reset link',
     busy: 'Sending…',
     sentTitle: 'Check your email',

@@ -63,8 +63,9 @@ export const feed = {
     loadMore: 'Show earlier posts',
     loadMoreFailed: 'Earlier posts could not be loaded.',
     end: 'That’s everyone for now.',
-    offline:
-      'You’re offline. This is the feed from {{time}}. Prayers and reports are sent when you reconnect.',
+    savedTitle: 'Offline',
+    saved:
+      'This copy is from {{time}}. Prayers and reports are sent when you reconnect.',
     emptyTitle: 'It’s quiet right now',
     emptyMessage:
       'When someone shares a fast, it appears here so that you can pray for them.',

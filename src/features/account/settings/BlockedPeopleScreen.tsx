@@ -36,7 +36,9 @@ export function BlockedPeopleScreen() {
             <Row gap="md" style={{flexGrow: 1, flexBasis: 170}}>
               <Avatar displayName={displayName} />
               <Column isFlexible>
-                <ThemedText variant="bodyStrong">{displayName}</ThemedText>
+                <ThemedText variant="bodyStrong" maxFontSizeMultiplier={1.5}>
+                  {displayName}
+                </ThemedText>
               </Column>
             </Row>
             <Button

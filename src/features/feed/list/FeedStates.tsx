@@ -19,8 +19,9 @@ export function OfflineBanner({updatedAt}: {updatedAt: number}) {
   return (
     <Banner
       icon="cloud-offline"
-      message={t('list.offline', {
-        time: formatTimestamp(updatedAt, 'weekdayTime'),
+      title={t('list.savedTitle')}
+      message={t('list.saved', {
+        time: formatTimestamp(updatedAt, 'monthDayTime'),
       })}
     />
   );
