@@ -118,6 +118,13 @@ describe.each([
     );
   });
 
+  test('denies a document without its time', async () => {
+    const {path, data} = createWrite(unusedPostId, 'owner');
+    delete data[timeField];
+
+    await assertFails(sendWrite(getClient('owner'), {path, data}));
+  });
+
   test('denies a second document under another id', async () => {
     await assertFails(
       sendWrite(getClient('owner'), {...stored, path: `${stored.path}2`}),

@@ -17,7 +17,12 @@ import {
   visitPath,
 } from '../support/app';
 import {captureScreen} from '../support/capture';
-import {stallFirestoreReads} from './stallFirestoreReads';
+import {
+  captureLoadingState,
+  captureScrolledState,
+  captureState,
+} from './captureState';
+import {stallFirestoreReads} from './stallServer';
 
 test.beforeEach(deleteAllPosts);
 
@@ -71,13 +76,11 @@ async function openFeed(page) {
 
 test('guest and empty', async ({page}) => {
   await openApp(page, '/community');
-  await captureScreen(page, 'feed-guest');
+  await captureState(page, 'feed-guest', 'You don’t have to fast alone');
   await signIn(page);
-  await page.getByText('It’s quiet right now').waitFor();
-  await captureScreen(page, 'feed-empty');
+  await captureState(page, 'feed-empty', 'It’s quiet right now');
   await setControls(page, {isOffline: true});
-  await page.getByText('You’re offline').waitFor();
-  await captureScreen(page, 'feed-offline-empty');
+  await captureState(page, 'feed-offline-empty', 'You’re offline');
 });
 
 test('loading', async ({page}) => {
@@ -85,7 +88,7 @@ test('loading', async ({page}) => {
   await signIn(page);
   await stallFirestoreReads(page);
   await visitPath(page, '/community');
-  await captureScreen(page, 'feed-loading');
+  await captureLoadingState(page, 'feed-loading');
 });
 
 test('a page that fails to load', async ({page}) => {
@@ -99,15 +102,16 @@ test('a page that fails to load', async ({page}) => {
   await stallFirestoreReads(page, 'startAt');
   await page.getByText('Lydia').hover();
   await page.mouse.wheel(0, 10_000);
-  const message = page.getByText('Earlier posts could not be loaded.');
-  await message.scrollIntoViewIfNeeded({timeout: 60_000});
-  await page.mouse.wheel(0, 10_000);
-  await captureScreen(page, 'feed-page-error');
+  await captureScrolledState(
+    page,
+    'feed-page-error',
+    'Earlier posts could not be loaded.',
+  );
 });
 
 test('posts', async ({page}) => {
   await openFeed(page);
-  await captureScreen(page, 'feed-posts', {fullHeight: 1400});
+  await captureState(page, 'feed-posts', 'Lydia', {fullHeight: 1400});
   await page.getByText('Lydia').hover();
   await page.mouse.wheel(0, 350);
   await insertPost({displayName: 'Tabitha'});
@@ -121,12 +125,21 @@ test('offline and the post menu', async ({page}) => {
   await openFeed(page);
   await setControls(page, {isOffline: true});
   await pressControl(page, 'Pray for Ruth');
-  await captureScreen(page, 'feed-offline');
+  await captureState(page, 'feed-offline', '24 praying');
   await pressControl(page, 'Options for Ruth’s post');
-  await captureScreen(page, 'feed-menu');
+  await captureState(page, 'feed-menu', 'Block this person');
   await pressControl(page, /^Report this post/);
   await pressControl(page, 'Spam or advertising', 'radio');
-  await captureScreen(page, 'feed-report');
+  await captureState(page, 'feed-report', 'What is wrong with this post?');
+});
+
+test('a refused pray', async ({page}) => {
+  await openFeed(page);
+  await setControls(page, {isOffline: true});
+  await pressControl(page, 'Pray for Ruth');
+  await deleteAllPosts();
+  await setControls(page, {isOffline: false});
+  await captureState(page, 'feed-pray-refused', 'no longer in the feed');
 });
 
 test('sharing a fast', async ({page}) => {
@@ -152,23 +165,21 @@ test('sharing a fast', async ({page}) => {
     .get();
   const postId = docs[0].id;
   await Promise.all([1, 2, 3].map(() => insertPray(postId)));
-  await page.getByText('3 praying for you').waitFor();
-  await captureScreen(page, 'feed-own-post');
+  await captureState(page, 'feed-own-post', '3 praying for you');
 
   await visitPath(page, '/fast');
-  await page.getByText('3 people are praying for you').waitFor();
-  await page
-    .getByRole('button', {name: /^Your message/})
-    .scrollIntoViewIfNeeded();
-  await captureScreen(page, 'feed-timer-card');
+  await captureScrolledState(
+    page,
+    'feed-timer-card',
+    '3 people are praying for you',
+  );
   await pressControl(page, /^Your message/);
   await page.getByLabel('Message for the feed').fill('See example.com');
   await pressControl(page, 'Save');
-  await captureScreen(page, 'feed-message-refused');
+  await captureState(page, 'feed-message-refused', 'Please reword this');
   await pressControl(page, 'Close');
   await pressControl(page, 'Discard');
 
   await Promise.all([1, 2, 3].map(() => insertReport(postId)));
-  await page.getByText('Your post is hidden').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'feed-timer-hidden');
+  await captureScrolledState(page, 'feed-timer-hidden', 'Your post is hidden');
 });

@@ -1,10 +1,4 @@
-import {DAY_MS, HOUR_MS} from '../../contracts/time';
-import {createAccount} from '../../test/emulator/accounts';
-import {
-  createGroup,
-  getDateFromNow,
-  insertMembers,
-} from '../../test/emulator/groups';
+import {createGroup, getDateFromNow} from '../../test/emulator/groups';
 import {signIn} from '../support/account';
 import {
   openApp,
@@ -15,72 +9,29 @@ import {
   visitPath,
 } from '../support/app';
 import {captureScreen} from '../support/capture';
-import {stallFirestoreReads} from './stallFirestoreReads';
-
-const GROUP_LIST_PATH = '/community?view=groups';
-const NAMES = [
-  'Abigail',
-  'Caleb',
-  'Deborah',
-  'Ezra',
-  'Hannah',
-  'Lydia',
-  'Micah',
-  'Priscilla',
-  'Silas',
-  'Tabitha',
-];
-
-/** Returns a group on day 3 with 200 members, a note and the longest name. */
-async function createFullGroup() {
-  const [leader, member] = await Promise.all([
-    createAccount({displayName: 'Naomi'}),
-    createAccount({displayName: 'Boaz', shareInFeed: false}),
-  ]);
-  const group = await createGroup(leader, {
-    name: 'Grace Community Church of the North Side',
-    planId: 'daniel-21',
-    startDate: getDateFromNow(-2),
-  });
-  const others = Array.from({length: 198}, (_, index) => {
-    const startAt = Date.now() - (index % 3) * DAY_MS - HOUR_MS;
-    return {
-      displayName: `${NAMES[index % 10]} ${String.fromCharCode(65 + Math.floor(index / 10))}.`,
-      fastingIntervals:
-        index % 7 < 5 ? [{startAt, endAt: startAt + 21 * DAY_MS}] : [],
-    };
-  });
-  await insertMembers(group.id, [member, ...others]);
-  await leader.call('updateGroup', {
-    groupId: group.id,
-    change: {
-      type: 'set_note',
-      text: 'This week we pray for our neighbors. The chapel is open at noon for anyone who wants to pray together.',
-    },
-  });
-  return {group, leader, member};
-}
-
-async function openAs(page, account, path, readyText) {
-  await openApp(page, path);
-  await signIn(page, account);
-  await page.getByText(readyText).first().waitFor();
-}
+import {
+  captureLoadingState,
+  captureScrolledState,
+  captureState,
+} from './captureState';
+import {createFullGroup, GROUP_LIST_PATH, openAs} from './groupsSupport';
+import {stallFirestoreReads} from './stallServer';
 
 test('groups: creating and inviting', async ({page}) => {
   await openAs(page, undefined, GROUP_LIST_PATH, 'Fast together');
-  await captureScreen(page, 'groups-empty');
+  await captureState(page, 'groups-empty', 'Fast together');
   await pressControl(page, 'Create a group');
+  await pressControl(page, 'Create group');
+  await captureState(page, 'groups-create-invalid', 'Use 3 to 40 characters');
   await page.getByLabel('Group name').fill('Grace Chapel');
-  await captureScreen(page, 'groups-create');
+  await captureState(page, 'groups-create', 'You’ll get a code to share.');
   await pressControl(page, /^Plan, /);
-  await captureScreen(page, 'groups-plan-picker');
+  await captureState(page, 'groups-plan-picker', 'Choose a plan');
   await pressControl(page, /Lent/, 'radio');
   await pressControl(page, 'Create group');
-  await page.getByText('You · Leader').waitFor();
-  await captureScreen(page, 'group-one-member');
+  await captureState(page, 'group-one-member', 'You · Leader');
   await pressControl(page, 'Show QR code');
-  await captureScreen(page, 'group-qr');
+  await captureState(page, 'group-qr', 'Fast with us');
   await page.setViewportSize({width: 1180, height: 820});
   await page.waitForFunction(
     () => document.querySelector('[aria-label^="QR code"]').clientWidth > 500,
@@ -91,33 +42,35 @@ test('groups: creating and inviting', async ({page}) => {
 test('groups: a member among 200', async ({page}) => {
   const {group, member} = await createFullGroup();
   await openAs(page, member, `/group/${group.id}`, 'See and search all 200');
-  await captureScreen(page, 'group-full', {fullHeight: 1400});
+  await captureState(page, 'group-full', 'See and search all 200', {
+    fullHeight: 1400,
+  });
   await pressControl(page, 'Fast with the group');
-  await captureScreen(page, 'group-start');
+  await captureState(page, 'group-start', 'My own day 1');
   await pressControl(page, 'Start fast');
   await pressControl(page, /^I understand/);
-  await page.getByRole('button', {name: /^Fasting with/}).waitFor();
-  await captureScreen(page, 'group-on-home');
+  await captureScrolledState(page, 'group-on-home', 'Fasting with');
   await visitPath(page, '/fast');
-  await page.getByText(/of 200 fasting now/).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'group-on-timer');
+  await captureScrolledState(page, 'group-on-timer', /of 200 fasting now/);
 });
 
 test('groups: the leader of 200', async ({page}) => {
   const {group, leader} = await createFullGroup();
   await openAs(page, leader, `/group/${group.id}`, 'See and search all 200');
   await pressControl(page, 'Group options');
-  await captureScreen(page, 'group-menu');
+  await captureState(page, 'group-menu', 'Replace the code');
   await pressControl(page, /^Manage members/);
   await page
     .getByRole('button', {name: /^Caleb/})
     .first()
     .waitFor();
   await captureScreen(page, 'group-members');
+  await page.getByLabel('Search members').fill('Zebedee');
+  await captureState(page, 'group-members-empty', 'No one by that name');
   await page.getByLabel('Search members').fill('boaz');
   await pressControl(page, 'Boaz');
   await pressControl(page, 'Remove from the group');
-  await captureScreen(page, 'group-remove-member');
+  await captureState(page, 'group-remove-member', 'Remove Boaz?');
   await pressControl(page, 'Remove');
   await pressControl(page, 'Removed', 'radio');
   await page.getByRole('button', {name: 'Readmit Boaz'}).waitFor();
@@ -125,6 +78,7 @@ test('groups: the leader of 200', async ({page}) => {
 });
 
 test('groups: the list, offline and pending', async ({page}) => {
+  test.slow();
   const {leader} = await createFullGroup();
   await createGroup(leader, {
     name: 'Youth group',
@@ -132,15 +86,27 @@ test('groups: the list, offline and pending', async ({page}) => {
     startDate: getDateFromNow(9),
   });
   await openAs(page, leader, GROUP_LIST_PATH, 'Youth group');
-  await captureScreen(page, 'groups-list');
+  await captureState(page, 'groups-list', 'Youth group');
   await pressControl(page, /^Grace Community/);
   await page.getByText('See and search all 200').waitFor();
   await setControls(page, {isOffline: true});
   await pressControl(page, 'Edit the note');
   await page.getByRole('textbox', {name: 'Note'}).fill('We meet at noon.');
-  await captureScreen(page, 'group-note');
+  await captureState(page, 'group-note', 'Save it empty');
   await pressControl(page, 'Save');
-  await captureScreen(page, 'group-offline');
+  await captureState(page, 'group-offline', 'Will be sent when you’re online');
+  await pressControl(page, 'See and search all 200');
+  await page.getByLabel('Search members').waitFor();
+  await captureState(page, 'group-members-offline', 'This copy is from');
+  await pressControl(page, 'Back');
+  await pressControl(page, 'Show QR code');
+  await captureState(page, 'group-qr-offline', 'Fast with us');
+  await pressControl(page, 'Close');
+  await pressControl(page, 'Back');
+  await pressControl(page, 'Join with a code');
+  await page.getByLabel('Group code').fill('K7M2QX');
+  await pressControl(page, 'Join group');
+  await captureState(page, 'groups-offline', 'Join with K7M2QX');
 });
 
 test('groups: loading, and offline without a copy', async ({page}) => {
@@ -151,9 +117,8 @@ test('groups: loading, and offline without a copy', async ({page}) => {
     ['group', '/group/unsaved'],
   ]) {
     await visitPath(page, path);
-    await captureScreen(page, `${name}-loading`);
-    await page.getByText('You’re offline').waitFor();
-    await captureScreen(page, `${name}-offline-empty`);
+    await captureLoadingState(page, `${name}-loading`);
+    await captureState(page, `${name}-offline-empty`, 'You’re offline');
   }
 });
 
@@ -161,28 +126,59 @@ test('groups: a finished fast', async ({page}) => {
   const {group, leader} = await createFullGroup();
   await openAs(page, leader, `/group/${group.id}`, 'See and search all 200');
   await setClock(page, `${getDateFromNow(22)}T12:00Z`);
-  await page.getByText('Our last fast').waitFor();
-  await captureScreen(page, 'group-finished');
+  await captureState(page, 'group-finished', 'Our last fast');
   await pressControl(page, 'Set the next fast');
-  await captureScreen(page, 'group-schedule');
+  await captureState(
+    page,
+    'group-schedule',
+    'Fasts that members have already started',
+  );
 });
 
-test('groups: joining', async ({page}) => {
-  await openApp(page, '/join/K7M2QX');
-  await captureScreen(page, 'join-guest');
-  await signIn(page);
-  await page.getByText('Join this group?').waitFor();
-  await captureScreen(page, 'join-confirm');
-  await visitPath(page, GROUP_LIST_PATH);
-  await page.getByText('Fast together').waitFor();
-  await pressControl(page, 'Join with a code');
-  await page.getByLabel('Group code').fill('K7M2Q0');
+test('groups: a date that the leader has moved', async ({page}) => {
+  const {group, leader, member} = await createFullGroup();
+  const setDate = dayCount =>
+    leader.call('updateGroup', {
+      groupId: group.id,
+      change: {
+        type: 'set_plan',
+        planId: 'daniel-7',
+        startDate: getDateFromNow(dayCount),
+      },
+    });
+  await setDate(5);
+  await openAs(page, member, `/group/${group.id}`, 'See and search all 200');
+  await pressControl(page, 'Fast with the group');
+  await pressControl(page, 'Schedule fast');
+  await pressControl(page, /^Fasting with/);
+  await setDate(12);
+  await captureState(page, 'group-moved', 'Your own fast is set for');
+});
+
+test('groups: members while loading, and offline without a copy', async ({
+  page,
+}) => {
+  const {group, member} = await createFullGroup();
+  await openAs(page, member, GROUP_LIST_PATH, group.name);
+  await stallFirestoreReads(page, encodeURIComponent('"members"'));
+  await visitPath(page, `/group/${group.id}/members`);
+  await page.getByLabel('Search members').waitFor();
+  await captureLoadingState(page, 'group-members-loading');
+  await captureState(
+    page,
+    'group-members-offline-empty',
+    'The members will appear',
+  );
+});
+
+test('groups: a link for a guest, and to a deleted group', async ({page}) => {
+  const {group, leader, member} = await createFullGroup();
+  await leader.call('deleteGroup', {groupId: group.id});
+  await openApp(page, `/group/${group.id}`);
+  await captureState(page, 'group-guest', 'You don’t have to fast alone');
+  await signIn(page, member);
+  await captureState(page, 'group-gone', 'You’re not in this group');
+  await visitPath(page, `/join/${group.code}`);
   await pressControl(page, 'Join group');
-  await page.getByText('Group not found').waitFor();
-  await captureScreen(page, 'join-not-found');
-  await visitPath(page, '/join/K7M');
-  await captureScreen(page, 'join-invalid-link');
-  await visitPath(page, '/group/deleted');
-  await page.getByText('You’re not in this group').waitFor();
-  await captureScreen(page, 'group-gone');
+  await captureState(page, 'join-deleted', 'Group not found');
 });

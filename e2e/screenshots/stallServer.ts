@@ -8,3 +8,8 @@ export function stallFirestoreReads(page: Page, bodyText = '') {
       : route.fallback(),
   );
 }
+
+/** Leaves the requests whose URL matches `pattern` unanswered from now on. */
+export function stallRequests(page: Page, pattern: RegExp) {
+  return page.route(pattern, () => undefined);
+}
