@@ -31,17 +31,23 @@ export function buildGroupFast(
   return buildFast('group', startAt, {planId: plan.id, timeZone});
 }
 
-/** Returns whether `fast` has yet to start, with another plan or date than the group's. */
+/**
+ * Returns whether `fast` has yet to start, with another plan or date than `groupFast`.
+ * Once the group has started, a later date is the member's own choice.
+ */
 export function isOffGroupSchedule(
   fast: Fast,
-  {planId, startDate}: GroupSchedule,
+  groupFast: Fast,
   now: number,
   timeZone: string,
 ): boolean {
+  const isOtherDate =
+    toLocalDate(fast.startAt, timeZone) !==
+    toLocalDate(groupFast.startAt, timeZone);
   return (
     fast.startAt > now &&
-    (fast.planId !== planId ||
-      toLocalDate(fast.startAt, timeZone) !== startDate)
+    (fast.planId !== groupFast.planId ||
+      (isOtherDate && groupFast.startAt > now))
   );
 }
 

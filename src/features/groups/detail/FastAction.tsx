@@ -44,7 +44,7 @@ export function FastAction({
   );
   const isOffSchedule = useClockValue(
     ({now, timeZone}) =>
-      !!openFast && isOffGroupSchedule(openFast, group, now, timeZone),
+      !!openFast && isOffGroupSchedule(openFast, groupFast, now, timeZone),
   );
 
   if (isPending) return null;

@@ -4,7 +4,7 @@ import {Button} from '@/components/Button';
 import {useToast} from '@/components/Toast';
 import {correctFast} from '@/features/fasting/data/fastRepository';
 import type {Fast} from '@/features/fasting/types';
-import {useClockValue, useFormatTimestamp} from '@/services/ClockProvider';
+import {useFormatTimestamp} from '@/services/ClockProvider';
 import {useDatabaseMutation} from '@/services/storage';
 
 import {FooterHint} from './FooterHint';
@@ -26,31 +26,26 @@ export function RescheduleAction({
   const showToast = useToast();
   const {startAt} = groupFast;
   const date = formatTimestamp(startAt, 'monthDay');
-  const isGroupScheduled = useClockValue(({now}) => startAt > now);
   const {mutate: moveFast, isPending} = useDatabaseMutation(correctFast, {
     onSuccess: () => showToast({message: t('fast.moved', {date})}),
   });
-  const isSamePlan = fast.planId === groupFast.planId;
 
-  return (
+  return fast.planId === groupFast.planId ? (
     <>
       <FooterHint>
-        {isSamePlan
-          ? t('fast.otherDate', {
-              date: formatTimestamp(fast.startAt, 'monthDay'),
-            })
-          : t('fast.otherPlan')}
+        {t('fast.otherDate', {date: formatTimestamp(fast.startAt, 'monthDay')})}
       </FooterHint>
-      {isSamePlan && isGroupScheduled ? (
-        <Button
-          label={t('fast.move', {date})}
-          icon="calendar"
-          isBusy={isPending}
-          onPress={() => moveFast({id: fast.id, startAt})}
-        />
-      ) : (
-        <Button label={t('fast.start')} icon="flame" onPress={onStart} />
-      )}
+      <Button
+        label={t('fast.move', {date})}
+        icon="calendar"
+        isBusy={isPending}
+        onPress={() => moveFast({id: fast.id, startAt})}
+      />
+    </>
+  ) : (
+    <>
+      <FooterHint>{t('fast.otherPlan')}</FooterHint>
+      <Button label={t('fast.start')} icon="flame" onPress={onStart} />
     </>
   );
 }

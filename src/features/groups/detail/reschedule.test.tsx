@@ -10,9 +10,13 @@ import {pressControl} from '@test/renderApp';
 
 const GROUP_DATE = getDateFromNow(12);
 
-/** Opens a Daniel group that starts on GROUP_DATE, for a member with a linked fast. */
-async function renderLinkedFast({planId = 'daniel-7', startDate}) {
-  const {group, member} = await createGroupWithMember({startDate: GROUP_DATE});
+/** Opens a Daniel group that starts on `groupDate`, for a member with a linked fast. */
+async function renderLinkedFast({
+  planId = 'daniel-7',
+  startDate,
+  groupDate = GROUP_DATE,
+}) {
+  const {group, member} = await createGroupWithMember({startDate: groupDate});
   const fast = createFast({
     planId,
     startAt: Date.parse(startDate),
@@ -45,8 +49,14 @@ test('a fast scheduled on the earlier plan leads to the group’s new plan', asy
   ).toBeOnTheScreen();
 });
 
-test('a running fast stays as it is', async () => {
-  await renderLinkedFast({startDate: getDateFromNow(-1)});
+test.each([
+  ['a running fast', {startDate: getDateFromNow(-1)}],
+  [
+    'a late start',
+    {startDate: getDateFromNow(2), groupDate: getDateFromNow(-1)},
+  ],
+])('%s stays as it is', async (_title, dates) => {
+  await renderLinkedFast(dates);
 
   expect(
     await screen.findByRole('button', {name: 'Open my fast'}),
