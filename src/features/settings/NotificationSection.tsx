@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {Linking, Platform, View} from 'react-native';
 
 import {RowGroup} from '@/components/Card';
 import {DateTimeField} from '@/components/DateTimeField';
-import {SwitchRow} from '@/components/ListRow';
+import {ListRow, SwitchRow} from '@/components/ListRow';
 import {Section} from '@/components/Section';
 import {NotificationBanner} from '@/features/fasting/notifications/NotificationBanner';
 import {NOTIFICATION_SETTING} from '@/features/fasting/notifications/notificationSettings';
@@ -43,6 +43,10 @@ const REMINDERS = [
   },
 ] as const;
 
+/** From this API level, Android may delay a reminder until the user allows exact alarms. */
+const EXACT_ALARM_OPT_IN_API_LEVEL = 34;
+const EXACT_ALARM_INTENT = 'android.settings.REQUEST_SCHEDULE_EXACT_ALARM';
+
 type SwitchKey = (typeof REMINDERS)[number]['switchKey'];
 
 export function NotificationSection() {
@@ -50,6 +54,9 @@ export function NotificationSection() {
   const [settings, saveSettings] = useSetting(NOTIFICATION_SETTING);
   const permission = usePushPermission();
   const {mutate: requestPermission} = useRequestPushPermission();
+  const needsExactAlarmOptIn =
+    Platform.OS === 'android' &&
+    Platform.Version >= EXACT_ALARM_OPT_IN_API_LEVEL;
 
   function setEnabled(switchKey: SwitchKey, isEnabled: boolean) {
     saveSettings({...settings, [switchKey]: isEnabled});
@@ -84,6 +91,15 @@ export function NotificationSection() {
             )}
           </View>
         ))}
+        {needsExactAlarmOptIn && (
+          <ListRow
+            icon="alarm"
+            tone="amber"
+            title={t('exactAlarms.title')}
+            subtitle={t('exactAlarms.hint')}
+            onPress={() => void Linking.sendIntent(EXACT_ALARM_INTENT)}
+          />
+        )}
       </RowGroup>
     </Section>
   );

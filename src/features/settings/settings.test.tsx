@@ -1,4 +1,5 @@
 import {screen, waitFor} from '@testing-library/react-native';
+import {Linking, Platform} from 'react-native';
 
 import {createTestServices} from '@test/fakes/createTestServices';
 import {
@@ -56,6 +57,36 @@ test('turning on a reminder shows the system prompt if it was never shown', asyn
   await pressControl('Bible reading', 'switch');
 
   await waitFor(() => expect(services.pushService.promptCount).toBe(1));
+});
+
+describe('the exact alarm row', () => {
+  function mockAndroidApiLevel(apiLevel: number) {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    jest.spyOn(Platform, 'Version', 'get').mockReturnValue(apiLevel);
+  }
+
+  afterEach(() => jest.restoreAllMocks());
+
+  test('opens the system setting on API level 34', async () => {
+    mockAndroidApiLevel(34);
+    const sendIntent = jest.spyOn(Linking, 'sendIntent').mockResolvedValue();
+    await renderSettings();
+
+    await pressControl(/^On-time reminders/);
+
+    expect(sendIntent).toHaveBeenCalledWith(
+      'android.settings.REQUEST_SCHEDULE_EXACT_ALARM',
+    );
+  });
+
+  test('is hidden on API level 33', async () => {
+    mockAndroidApiLevel(33);
+
+    await renderSettings();
+
+    await screen.findByText('Daily check-in');
+    expect(screen.queryByText('On-time reminders')).toBeNull();
+  });
 });
 
 test('the theme survives a restart', async () => {

@@ -20,6 +20,10 @@ export const settings = {
       title: 'Bible reading',
       hint: 'Every day, fasting or not',
     },
+    exactAlarms: {
+      title: 'On-time reminders',
+      hint: 'Allow Horeb under Alarms & reminders, or they can be up to an hour late',
+    },
     checkInTime: 'Check-in time',
     readingTime: 'Reading time',
   },
