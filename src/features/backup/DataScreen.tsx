@@ -3,15 +3,13 @@ import {useTranslation} from 'react-i18next';
 
 import {Button} from '@/components/Button';
 import {Card, RowGroup} from '@/components/Card';
+import {CardHeading} from '@/components/CardHeading';
 import {HeaderStats} from '@/components/HeaderStats';
-import {IconTile, type IconName} from '@/components/Icon';
-import {Column, Row} from '@/components/Layout';
 import {ListRow} from '@/components/ListRow';
 import {Screen} from '@/components/Screen';
 import {ScreenHeader} from '@/components/ScreenHeader';
 import {ThemedText} from '@/components/ThemedText';
 import {useDatabaseQuery} from '@/services/storage';
-import type {Tone} from '@/styles/themes';
 import {SPACING} from '@/styles/tokens';
 
 import type {ExportedAccount} from './data/backupFile';
@@ -114,28 +112,5 @@ function DataHeader() {
     <ScreenHeader hasBackButton eyebrow={t('eyebrow')} title={t('title')}>
       <HeaderStats stats={stats} />
     </ScreenHeader>
-  );
-}
-
-interface CardHeadingProps {
-  icon: IconName;
-  tone: Tone;
-  title: string;
-  subtitle: string;
-}
-
-function CardHeading({icon, tone, title, subtitle}: CardHeadingProps) {
-  return (
-    <Row gap="md">
-      <IconTile name={icon} tone={tone} />
-      <Column isFlexible>
-        <ThemedText role="heading" variant="bodyStrong">
-          {title}
-        </ThemedText>
-        <ThemedText variant="caption" color="textTertiary">
-          {subtitle}
-        </ThemedText>
-      </Column>
-    </Row>
   );
 }

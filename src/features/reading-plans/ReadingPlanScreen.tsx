@@ -47,7 +47,10 @@ function PlanDetail({plan}: {plan: ReadingPlan}) {
           titleStyle="compact"
           hasBackButton
           actions={startedProgress && <PlanMenu plan={plan} />}>
-          <ThemedText variant="bodySmall" color="onHeaderSecondary">
+          <ThemedText
+            variant="bodySmall"
+            color="onHeaderSecondary"
+            maxFontSizeMultiplier={1.4}>
             {plan.summary}
           </ThemedText>
           {startedProgress && <DoneDays progress={startedProgress} />}

@@ -12,7 +12,7 @@ export const bibleSearch = {
   results: 'Verses',
   resultCount_one: '{{count, number}} verse',
   resultCount_other: '{{count, number}} verses',
-  openPassage: 'Go to {{reference}}',
+  openPassage: 'Open {{reference}}',
   refusedReference: 'Check the reference',
   suggestionsTitle: 'Try a search',
   tips: {

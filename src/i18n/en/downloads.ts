@@ -1,5 +1,5 @@
 export const downloads = {
-  megabytes: '{{size}} MB',
+  megabytes: '{{size}}\u00a0MB',
   progress: '{{receivedSize}} of {{totalSize}}',
   progressLabel: 'Downloading {{title}}',
   downloadWithSize: 'Download ({{size}})',

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {PressableCard} from '@/components/Card';
 import {ChipGroup} from '@/components/Chip';
@@ -19,6 +19,8 @@ import {RADIUS, SPACING} from '@/styles/tokens';
 import {countReadChapters} from './readChapterCounts';
 
 const TESTAMENTS = ['old', 'new'] as const;
+/** Just under half, so that a rounding error cannot wrap the second cell. */
+const CELL_WIDTH = '49.9%';
 
 interface BookGridProps {
   books: readonly Book[];
@@ -32,27 +34,29 @@ export function BookGrid({books, onPress}: BookGridProps) {
     countReadChapters,
   );
   return (
-    <Row align="stretch" justify="space-between" isWrapping style={styles.grid}>
+    <Row align="stretch" isWrapping style={styles.grid}>
       {books.map(({id, name, chapterCount}) => {
         const readCount = readCounts?.[id];
         const caption = readCount
           ? t('books.readCount', {readCount, chapterCount})
           : t('books.chapterCount', {count: chapterCount});
         return (
-          <PressableCard
-            key={id}
-            label={`${name}, ${caption}`}
-            onPress={() => onPress(id)}
-            style={styles.book}>
-            <ThemedText variant="bodyStrong">{name}</ThemedText>
-            <ThemedText
-              variant="caption"
-              color={readCount ? 'emerald' : 'textTertiary'}>
-              {caption}
-            </ThemedText>
-          </PressableCard>
+          <View key={id} style={styles.cell}>
+            <PressableCard
+              label={`${name}, ${caption}`}
+              onPress={() => onPress(id)}
+              style={styles.book}>
+              <ThemedText variant="bodyStrong">{name}</ThemedText>
+              <ThemedText
+                variant="caption"
+                color={readCount ? 'emerald' : 'textTertiary'}>
+                {caption}
+              </ThemedText>
+            </PressableCard>
+          </View>
         );
       })}
+      {books.length % 2 === 1 && <View style={styles.emptyCell} />}
     </Row>
   );
 }
@@ -92,11 +96,17 @@ export function BookList({initialTestament, onPress}: BookListProps) {
 }
 
 const styles = StyleSheet.create({
-  grid: {rowGap: SPACING.sm},
-  // Two to a row. A name that needs more room, as at a large font scale, widens its card.
-  book: {
-    minWidth: '48.8%',
+  grid: {margin: -SPACING.xs},
+  // Two to a row. A name that needs more room, as at a large font scale, takes the whole row.
+  cell: {
+    flexGrow: 1,
+    minWidth: CELL_WIDTH,
     maxWidth: '100%',
+    padding: SPACING.xs,
+  },
+  emptyCell: {width: CELL_WIDTH},
+  book: {
+    flexGrow: 1,
     gap: 0,
     paddingHorizontal: 14,
     paddingVertical: SPACING.md,

@@ -1,4 +1,4 @@
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 
 import {Icon} from '@/components/Icon';
 import {Row} from '@/components/Layout';
@@ -6,6 +6,8 @@ import {ThemedText} from '@/components/ThemedText';
 import {Touchable} from '@/components/Touchable';
 import {RADIUS, SPACING} from '@/styles/tokens';
 import {createThemedStyles} from '@/styles/useTheme';
+
+const MIN_WIDTH_FOR_TEN_COLUMNS = 640;
 
 interface GridCell {
   number: number;
@@ -21,10 +23,13 @@ interface NumberGridProps {
 
 export function NumberGrid({cells, onPress}: NumberGridProps) {
   const styles = useStyles();
+  const {width} = useWindowDimensions();
+  // Just under a tenth or a fifth, so that a rounding error cannot wrap the last cell.
+  const cellWidth = width >= MIN_WIDTH_FOR_TEN_COLUMNS ? '9.99%' : '19.99%';
   return (
     <Row isWrapping style={styles.grid}>
       {cells.map(({number, label, isRead, isCurrent}) => (
-        <View key={number} style={styles.cell}>
+        <View key={number} style={[styles.cell, {width: cellWidth}]}>
           <Touchable
             label={label}
             onPress={() => onPress(number)}
@@ -53,7 +58,7 @@ export function NumberGrid({cells, onPress}: NumberGridProps) {
 
 const useStyles = createThemedStyles(({colors}) => ({
   grid: {margin: -SPACING.xs},
-  cell: {width: '20%', padding: SPACING.xs},
+  cell: {padding: SPACING.xs},
   tile: {
     height: 54,
     alignItems: 'center',

@@ -4,9 +4,10 @@ import {useTranslation} from 'react-i18next';
 
 import {Button} from '@/components/Button';
 import {Card} from '@/components/Card';
+import {CardHeading} from '@/components/CardHeading';
 import {HeaderStats} from '@/components/HeaderStats';
-import {Icon, IconTile} from '@/components/Icon';
-import {Column, Row} from '@/components/Layout';
+import {Icon} from '@/components/Icon';
+import {Column} from '@/components/Layout';
 import {MonthCalendar, type DateMark} from '@/components/MonthCalendar';
 import {QueryContent} from '@/components/QueryContent';
 import {Screen} from '@/components/Screen';
@@ -80,7 +81,10 @@ function StreakSummary({readingDays}: StreakProps) {
         <ThemedText variant="display" color="onHeader" isTabular>
           {current}
         </ThemedText>
-        <ThemedText variant="label" color="onHeaderSecondary">
+        <ThemedText
+          variant="label"
+          color="onHeaderSecondary"
+          maxFontSizeMultiplier={1.3}>
           {t('unit', {count: current})}
         </ThemedText>
       </Column>
@@ -109,18 +113,12 @@ function TodayCard({readingDays}: StreakProps) {
   return (
     <Card>
       <Column gap="md">
-        <Row gap="md">
-          <IconTile
-            name={hasReadToday ? 'checkmark' : 'book'}
-            tone={hasReadToday ? 'emerald' : 'amber'}
-          />
-          <Column isFlexible>
-            <ThemedText variant="bodyStrong">{t(`${status}.title`)}</ThemedText>
-            <ThemedText variant="caption" color="textTertiary">
-              {t(`${status}.message`)}
-            </ThemedText>
-          </Column>
-        </Row>
+        <CardHeading
+          icon={hasReadToday ? 'checkmark' : 'book'}
+          tone={hasReadToday ? 'emerald' : 'amber'}
+          title={t(`${status}.title`)}
+          subtitle={t(`${status}.message`)}
+        />
         {!hasReadToday && (
           <Button
             label={t('openBible')}

@@ -43,7 +43,10 @@ export function MarkCard({
         style={styles.passage}>
         <Row gap="sm" style={styles.titleRow}>
           {symbol}
-          <ThemedText variant="bodyStrong" style={styles.title}>
+          <ThemedText
+            variant="bodyStrong"
+            maxFontSizeMultiplier={1.4}
+            style={styles.title}>
             {formatReference(reference)}
           </ThemedText>
         </Row>

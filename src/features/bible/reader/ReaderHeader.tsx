@@ -15,7 +15,12 @@ import {navigateBack} from '@/components/ScreenHeader';
 import {ThemedText} from '@/components/ThemedText';
 import {Touchable} from '@/components/Touchable';
 import type {VerseReference} from '@/lib/scripture/books';
-import {CONTENT_COLUMN, RADIUS, SPACING} from '@/styles/tokens';
+import {
+  CONTENT_COLUMN,
+  MIN_TOUCH_TARGET,
+  RADIUS,
+  SPACING,
+} from '@/styles/tokens';
 import {useTheme} from '@/styles/useTheme';
 
 import {PassagePickerSheet} from '../books/PassagePickerSheet';
@@ -25,8 +30,8 @@ import {useChosenTranslation} from '../translations/useTranslations';
 import {PreferencesSheet} from './preferences/PreferencesSheet';
 
 const MAX_FONT_SCALE = 1.2;
-/** On a narrower screen the search button would leave no room for the book's name. */
-const MIN_WIDTH_FOR_SEARCH = 360;
+/** A narrower screen omits the search button and the chevron, to leave room for the book's name. */
+const MIN_FULL_HEADER_WIDTH = 360;
 
 interface ReaderHeaderProps {
   position: VerseReference;
@@ -47,7 +52,7 @@ export function ReaderHeader({
   const {t} = useTranslation(['bible', 'common']);
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
-  const {width} = useWindowDimensions();
+  const isNarrow = useWindowDimensions().width < MIN_FULL_HEADER_WIDTH;
   const {translation} = useChosenTranslation();
   const [openSheet, setOpenSheet] = useState<
     'passage' | 'translation' | 'preferences' | null
@@ -58,6 +63,7 @@ export function ReaderHeader({
   const closeSheet = () => setOpenSheet(null);
   const pillStyle = [
     styles.pill,
+    isNarrow && styles.narrowPill,
     {backgroundColor: colors.surface, borderColor: colors.border},
   ];
 
@@ -88,7 +94,7 @@ export function ReaderHeader({
             <ThemedText variant="label" maxFontSizeMultiplier={MAX_FONT_SCALE}>
               {position.chapter}
             </ThemedText>
-            <Icon name="chevron-down" size={14} color="text" />
+            {!isNarrow && <Icon name="chevron-down" size={14} color="text" />}
           </Touchable>
           {translation && (
             <Touchable
@@ -114,7 +120,7 @@ export function ReaderHeader({
           isDisabled={!onToggleSpeech}
           onPress={() => onToggleSpeech?.()}
         />
-        {width >= MIN_WIDTH_FOR_SEARCH && (
+        {!isNarrow && (
           <IconButton
             label={t('home.search')}
             icon="search"
@@ -162,14 +168,17 @@ const styles = StyleSheet.create({
   pills: {gap: 6},
   pill: {
     minHeight: 38,
+    minWidth: MIN_TOUCH_TARGET,
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: SPACING.xs,
     paddingHorizontal: SPACING.md,
     borderWidth: 1,
     borderRadius: RADIUS.pill,
   },
+  narrowPill: {paddingHorizontal: SPACING.sm},
   shrinking: {flexShrink: 1},
   progress: {height: 2, transformOrigin: 'left'},
 });

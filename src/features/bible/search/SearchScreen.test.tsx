@@ -89,7 +89,7 @@ it('offers the passage of a typed reference', async () => {
   await searchBible('1 Jn 1:9');
 
   expect(await screen.findByText(/^If we confess our sins/)).toBeVisible();
-  expect(screen.getByRole('button', {name: 'Go to 1 John 1:9'})).toBeVisible();
+  expect(screen.getByRole('button', {name: 'Open 1 John 1:9'})).toBeVisible();
 });
 
 it('says why a reference is refused', async () => {

@@ -7,10 +7,11 @@ import {useDebounce} from 'use-debounce';
 
 import {Button} from '@/components/Button';
 import {PressableCard} from '@/components/Card';
+import {CardHeading} from '@/components/CardHeading';
 import {ChipGroup} from '@/components/Chip';
 import {EmptyContent} from '@/components/EmptyContent';
-import {Icon, IconTile} from '@/components/Icon';
-import {Column, Row} from '@/components/Layout';
+import {Icon} from '@/components/Icon';
+import {Column} from '@/components/Layout';
 import {openPassage} from '@/components/openPassage';
 import {LoadError} from '@/components/QueryContent';
 import {ListScreen} from '@/components/Screen';
@@ -18,7 +19,6 @@ import {ScreenHeader} from '@/components/ScreenHeader';
 import {SearchField} from '@/components/SearchField';
 import {SectionLabel} from '@/components/Section';
 import {CardSkeleton} from '@/components/Skeleton';
-import {ThemedText} from '@/components/ThemedText';
 import type {Testament} from '@/lib/scripture/books';
 import {formatReference} from '@/lib/scripture/passage';
 
@@ -216,13 +216,13 @@ function PassageCard({reference}: {reference: string}) {
   const label = t('openPassage', {reference: formatReference(reference)});
   return (
     <PressableCard label={label} onPress={() => openPassage(reference)}>
-      <Row gap="md">
-        <IconTile name="book" />
-        <Column isFlexible>
-          <ThemedText variant="bodyStrong">{label}</ThemedText>
-        </Column>
-        <Icon name="chevron-forward" size={18} color="textTertiary" />
-      </Row>
+      <CardHeading
+        icon="book"
+        title={label}
+        trailing={
+          <Icon name="chevron-forward" size={18} color="textTertiary" />
+        }
+      />
       <PassageText reference={reference} variant="prose" numberOfLines={4} />
     </PressableCard>
   );

@@ -5,10 +5,10 @@ import {useStore} from 'zustand';
 
 import {Banner} from '@/components/Banner';
 import {Card, RowGroup} from '@/components/Card';
+import {CardHeading} from '@/components/CardHeading';
 import {DownloadButton} from '@/components/DownloadButton';
 import {DownloadStatus, formatFileSize} from '@/components/DownloadStatus';
-import {IconTile, type IconName} from '@/components/Icon';
-import {Column, Row} from '@/components/Layout';
+import type {IconName} from '@/components/Icon';
 import {ListRow} from '@/components/ListRow';
 import {QueryContent} from '@/components/QueryContent';
 import {Screen} from '@/components/Screen';
@@ -29,11 +29,11 @@ import {formatAvailability} from './formatAvailability';
 import {BUNDLED_TRANSLATION} from './translation';
 import {useChosenTranslation} from './useTranslations';
 
-const KIND_TILES: Record<CatalogItem['kind'], {name: IconName; tone: Tone}> = {
-  translation: {name: 'book', tone: 'primary'},
-  topics: {name: 'library', tone: 'amber'},
-  prayer: {name: 'headset', tone: 'rose'},
-  music: {name: 'musical-notes', tone: 'rose'},
+const KIND_TILES: Record<CatalogItem['kind'], {icon: IconName; tone: Tone}> = {
+  translation: {icon: 'book', tone: 'primary'},
+  topics: {icon: 'library', tone: 'amber'},
+  prayer: {icon: 'headset', tone: 'rose'},
+  music: {icon: 'musical-notes', tone: 'rose'},
 };
 
 export function DownloadsScreen() {
@@ -129,35 +129,29 @@ interface MediaCardProps extends Pick<
 }
 
 function MediaCard({title, credit, kind, item, action}: MediaCardProps) {
-  return (
-    <Card style={{gap: SPACING.md}}>
-      <Row gap="md">
-        <IconTile {...KIND_TILES[kind]} />
-        <Column isFlexible>
-          <ThemedText variant="bodyStrong">{title}</ThemedText>
-          <AvailabilityText item={item} />
-        </Column>
-        {action}
-      </Row>
-      <ThemedText variant="caption" color="textTertiary">
-        {credit}
-      </ThemedText>
-      {item && <DownloadStatus item={item} />}
-    </Card>
-  );
-}
-
-function AvailabilityText({item}: Pick<MediaCardProps, 'item'>) {
   const {t} = useTranslation('downloads');
   const isDownloading = useStore(
     useDownloadManager().transferStore,
     transfers => !!item && transfers[item.remotePath]?.status === 'downloading',
   );
   return (
-    <ThemedText
-      variant="caption"
-      color={item?.uri === null ? 'textTertiary' : 'emerald'}>
-      {isDownloading ? t('status.downloading') : formatAvailability(item)}
-    </ThemedText>
+    <Card style={{gap: SPACING.md}}>
+      <CardHeading
+        {...KIND_TILES[kind]}
+        title={title}
+        subtitle={
+          isDownloading ? t('status.downloading') : formatAvailability(item)
+        }
+        subtitleColor={item?.uri === null ? 'textTertiary' : 'emerald'}
+        trailing={action}
+      />
+      <ThemedText
+        variant="caption"
+        color="textTertiary"
+        maxFontSizeMultiplier={1.5}>
+        {credit}
+      </ThemedText>
+      {item && <DownloadStatus item={item} />}
+    </Card>
   );
 }

@@ -5,7 +5,12 @@ import {FieldError} from '@/components/FieldError';
 import {Column} from '@/components/Layout';
 import {ThemedText} from '@/components/ThemedText';
 import {useFieldInput} from '@/components/useFieldInput';
-import {CONTENT_COLUMN, SCREEN_PADDING, SPACING} from '@/styles/tokens';
+import {
+  CONTENT_COLUMN,
+  MIN_TOUCH_TARGET,
+  SCREEN_PADDING,
+  SPACING,
+} from '@/styles/tokens';
 import {TEXT_VARIANTS} from '@/styles/typography';
 import {createThemedStyles} from '@/styles/useTheme';
 import {countCodePoints} from '@contracts/text';
@@ -36,6 +41,7 @@ function LengthNotice({text, maxLength}: {text: string; maxLength: number}) {
         variant="caption"
         color="textTertiary"
         isTabular
+        maxFontSizeMultiplier={1.2}
         style={{textAlign: 'right'}}>
         {t('field.counter', {length, maxLength})}
       </ThemedText>
@@ -117,6 +123,8 @@ const useStyles = createThemedStyles(({colors}) => ({
   },
   title: {
     ...TEXT_VARIANTS.heading,
+    flexShrink: 1,
+    minHeight: MIN_TOUCH_TARGET,
     maxHeight: MAX_TITLE_HEIGHT,
     paddingVertical: 10,
     textAlignVertical: 'top',

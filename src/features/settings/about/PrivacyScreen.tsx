@@ -3,8 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Banner} from '@/components/Banner';
 import {Button} from '@/components/Button';
 import {Card} from '@/components/Card';
-import {IconTile} from '@/components/Icon';
-import {Row} from '@/components/Layout';
+import {CardHeading} from '@/components/CardHeading';
 import {Screen} from '@/components/Screen';
 import {ScreenHeader} from '@/components/ScreenHeader';
 import {ThemedText} from '@/components/ThemedText';
@@ -43,12 +42,11 @@ export function PrivacyScreen() {
       />
       {TOPICS.map(({key, icon, tone}) => (
         <Card key={key} style={{gap: SPACING.md}}>
-          <Row gap="md">
-            <IconTile name={icon} tone={tone} />
-            <ThemedText role="heading" variant="bodyStrong" style={{flex: 1}}>
-              {t(`privacy.${key}.title`)}
-            </ThemedText>
-          </Row>
+          <CardHeading
+            icon={icon}
+            tone={tone}
+            title={t(`privacy.${key}.title`)}
+          />
           {t(`privacy.${key}.paragraphs`, {
             returnObjects: true,
             ...contactDetails,
