@@ -14,6 +14,11 @@ import {
   visitPath,
 } from '../support/app';
 import {captureScreen} from '../support/capture';
+import {
+  captureErrorAndLoading,
+  captureNotFound,
+  captureSheet,
+} from '../support/commonStates';
 import {seedAndVisit} from '../support/journal';
 
 const NOW = '2027-01-10T15:00:00Z';
@@ -52,6 +57,7 @@ const ENTRIES = [
     id: 'longest',
     title: LONGEST_TITLE,
     body: LONGEST_BODY,
+    verseRefs: ['2Thess.3.13-2Thess.3.16', 'Song.2.11-Song.2.12'],
     createdAt: Date.parse('2026-12-20T13:00Z'),
   }),
 ];
@@ -75,60 +81,95 @@ test('journal empty', async ({page}) => {
 
 test('journal list', async ({page}) => {
   await openJournal(page, '/journal', [createJournalDraft()]);
-  await page.getByText('For a quiet heart').waitFor();
+  await page.getByText(/^Daniel Fast, day/).waitFor();
   await captureScreen(page, 'journal/list', {fullHeight: 1300});
   await pressControl(page, 'Filter by fast');
+  await page.getByRole('radio', {name: /^Daniel Fast/}).waitFor();
   await captureScreen(page, 'journal/fast-filter');
   await pressControl(page, /^Daniel Fast/, 'radio');
   await page.getByLabel('Search your journal').fill('zebra');
   await page.getByText('No entries found').waitFor();
   await captureScreen(page, 'journal/no-match');
+  await pressControl(page, 'Show all entries');
+  await page.getByLabel('Search your journal').fill('shelter');
+  await page.getByText(LONGEST_TITLE).waitFor();
+  await page.getByText('For a quiet heart').waitFor({state: 'hidden'});
+  await captureScreen(page, 'journal/list-longest');
 });
 
-test('journal loading and error', async ({page}) => {
+test('journal list failure and loading', async ({page}) => {
+  await openApp(page);
+  await captureErrorAndLoading(page, 'journal/list', () =>
+    pressControl(page, /Journal/, 'tab'),
+  );
+});
+
+test('journal entry failure and loading', async ({page}) => {
   await openJournal(page, '/journal');
-  await setControls(page, {databaseMode: 'readsFail'});
-  await pressControl(page, 'Prayers', 'radio');
-  await page.getByText('This could not be loaded').waitFor();
-  await captureScreen(page, 'journal/error');
-  await setControls(page, {databaseMode: 'normal'});
-  await pressControl(page, 'All', 'radio');
-  await setControls(page, {databaseMode: 'readsHang'});
-  await pressControl(page, /^For a quiet heart/);
-  await captureScreen(page, 'journal/entry-loading');
+  await page.getByText(/^Daniel Fast, day/).waitFor();
+  await captureErrorAndLoading(page, 'journal/entry', () =>
+    pressControl(page, /^For a quiet heart/),
+  );
 });
 
-test('journal list loading', async ({page}) => {
-  await openApp(page, '/');
-  await setControls(page, {databaseMode: 'readsHang'});
-  await page.getByRole('tab', {name: /Journal/}).click();
-  await page.getByLabel('Search your journal').waitFor();
-  await captureScreen(page, 'journal/loading');
+test('journal editor failure and loading', async ({page}) => {
+  await openJournal(page, '/entry/prayer');
+  await page.getByText(/God, you are my God/).waitFor();
+  await captureErrorAndLoading(page, 'journal/editor', () =>
+    pressControl(page, 'Edit entry'),
+  );
+});
+
+test('journal deleted entry', async ({page}) => {
+  await openJournal(page, '/journal');
+  await pressControl(page, /^For a quiet heart/);
+  await pressControl(page, 'Delete entry');
+  await page.getByText('Entry deleted').waitFor();
+  await captureScreen(page, 'journal/entry-deleted');
+  await captureNotFound(page, 'journal/entry', '/entry/prayer');
+  await captureNotFound(page, 'journal/editor', '/entry/edit/prayer');
 });
 
 test('journal entry', async ({page}) => {
-  await openJournal(page, '/entry/prayer');
+  await openJournal(page, '/entry/prayer', [
+    createJournalDraft({id: 'untitled'}),
+  ]);
   await page.getByText(/God, you are my God/).waitFor();
   await captureScreen(page, 'journal/entry');
   await pressControl(page, 'Mark as answered');
-  await captureScreen(page, 'journal/answer-sheet');
+  await captureSheet(page, 'journal/answer-sheet', 'An answered prayer');
   await visitPath(page, '/entry/answered');
   await page.getByText(/In nothing be anxious/).waitFor();
   await captureScreen(page, 'journal/entry-answered');
   await visitPath(page, '/entry/longest');
   await page.getByText(LONGEST_TITLE).waitFor();
   await captureScreen(page, 'journal/entry-longest');
+  await visitPath(page, '/entry/untitled');
+  await page.getByText(/^You have unfinished changes/).waitFor();
+  await captureScreen(page, 'journal/entry-with-draft');
 });
 
-test('journal editor', async ({page}) => {
+test('journal new entry', async ({page}) => {
   await openJournal(page, '/entry/new', [createJournalDraft()]);
-  await page.getByLabel('Your entry').waitFor();
+  await page.getByText('You have an unfinished draft.').waitFor();
+  await page.getByLabel(/^Linked fast/).waitFor();
   await captureScreen(page, 'journal/editor-new');
+  await pressControl(page, /^Linked fast/);
+  await page.getByRole('radio', {name: 'No fast'}).waitFor();
+  await captureScreen(page, 'journal/fast-picker');
+  await pressControl(page, 'Close');
   await pressControl(page, 'Add a verse');
+  await page.getByLabel('Bible reference').fill('John 22');
+  await pressControl(page, 'Add');
+  await page.getByText('John has 21 chapters.').waitFor();
+  await captureScreen(page, 'journal/reference-refused');
   await page.getByLabel('Bible reference').fill('ps 63:1');
   await page.getByText(/God, you are my God/).waitFor();
   await captureScreen(page, 'journal/reference-sheet');
-  await visitPath(page, '/entry/edit/prayer');
+});
+
+test('journal editor', async ({page}) => {
+  await openJournal(page, '/entry/edit/prayer');
   await page.getByText(/God, you are my God/).waitFor();
   await captureScreen(page, 'journal/editor');
   // The height that a keyboard leaves on this phone.
@@ -155,5 +196,6 @@ test('journal locked', async ({page}) => {
     localStorage.setItem('device:isJournalLockEnabled', 'true'),
   );
   await openApp(page, '/journal');
+  await page.getByText('Your journal is locked').waitFor();
   await captureScreen(page, 'journal/locked');
 });
