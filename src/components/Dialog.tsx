@@ -109,7 +109,7 @@ function Dialog({
             <ThemedText
               color="textSecondary"
               isCentered
-              maxFontSizeMultiplier={1.6}>
+              maxFontSizeMultiplier={1.4}>
               {message}
             </ThemedText>
           </ScrollView>
