@@ -8,6 +8,7 @@ import {
 import {runSql} from '../support/bible';
 import {captureScreen} from '../support/capture';
 import {captureErrorAndLoading} from '../support/commonStates';
+import {getSkeletons} from '../support/fasting';
 
 const NOW = '2027-01-20T15:00:00Z';
 
@@ -43,7 +44,7 @@ test('downloads loading and failure', async ({page}) => {
   await captureScreen(page, 'bible/downloads-error');
   await setControls(page, {catalogMode: 'readsHang'});
   await pressControl(page, 'Try again');
-  await page.getByRole('progressbar', {name: 'Loading'}).waitFor();
+  await getSkeletons(page).waitFor();
   await captureScreen(page, 'bible/downloads-loading');
 });
 

@@ -14,7 +14,7 @@ import {
   captureNotFound,
   captureSheet,
 } from '../support/commonStates';
-import {expectText} from '../support/fasting';
+import {expectText, getSkeletons} from '../support/fasting';
 
 const LONGEST_NOTE = ''.padEnd(1000, 'Pray this for the church on Sunday. ');
 
@@ -90,7 +90,7 @@ test('study', async ({page}) => {
   await captureScreen(page, 'bible/study');
   await pressControl(page, /^Fasting/);
   await page.getByLabel('Psalm 35:13').waitFor();
-  await expect(page.getByRole('progressbar', {name: 'Loading'})).toHaveCount(0);
+  await expect(getSkeletons(page)).toHaveCount(0);
   await captureScreen(page, 'bible/topic');
 });
 

@@ -1,3 +1,6 @@
+import {randomUUID} from 'node:crypto';
+
+import {createAccount} from '../../test/emulator/accounts';
 import {signIn} from '../support/account';
 import {
   openApp,
@@ -37,7 +40,9 @@ test('settings of a member', async ({page}) => {
   await openApp(page, '/settings', {
     controls: {notificationPermission: 'granted'},
   });
-  await signIn(page);
+  // With large text, each hyphenated part of this address fits on a line.
+  const email = `${randomUUID().slice(0, 8)}-m@example.com`;
+  await signIn(page, await createAccount({email}));
   await page.getByText('Sign out').waitFor();
   await captureScreen(page, 'settings/member', {fullHeight: 2200});
   await pressControl(page, /^Your data/);

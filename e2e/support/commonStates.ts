@@ -2,6 +2,7 @@ import type {Page} from '@playwright/test';
 
 import {pressControl, setControls, visitPath} from './app';
 import {captureScreen} from './capture';
+import {getSkeletons} from './fasting';
 
 export async function captureSheet(page: Page, name: string, title: string) {
   await page.getByRole('dialog', {name: title}).waitFor();
@@ -23,7 +24,7 @@ export async function captureErrorAndLoading(
   await captureScreen(page, `${name}-error`);
   await setControls(page, {databaseMode: 'readsHang'});
   await pressControl(page, 'Try again');
-  await page.getByRole('progressbar', {name: 'Loading'}).first().waitFor();
+  await getSkeletons(page).first().waitFor();
   await captureScreen(page, `${name}-loading`);
 }
 

@@ -14,9 +14,6 @@ const NOW = parseLocalTimestamp('2027-01-10 10:00');
 let services;
 
 beforeEach(() => {
-  process.env.EXPO_PUBLIC_OPERATOR_NAME = 'Test operator';
-  process.env.EXPO_PUBLIC_OPERATOR_ADDRESS = 'Test address';
-  process.env.EXPO_PUBLIC_SUPPORT_EMAIL = 'support@example.com';
   services = createTestServices({now: NOW});
   services.pushService.setPermission('granted');
 });
