@@ -28,6 +28,7 @@ export function SearchField({label, ...inputProps}: SearchFieldProps) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={1.5}
         {...inputProps}
         style={styles.input}
       />

@@ -18,3 +18,15 @@ test('shrinks while pressed', () => {
 test('does not shrink while pressed when motion is reduced', () => {
   expect(renderPressed({isMotionReduced: true})).not.toHaveStyle(SCALED_STYLE);
 });
+
+test('is dimmed while disabled', () => {
+  render(<Touchable label="Save" disabled />);
+
+  expect(screen.getByRole('button')).toHaveStyle({opacity: 0.5});
+});
+
+test('is not dimmed while it is disabled because it is busy', () => {
+  render(<Touchable label="Save" disabled aria-busy />);
+
+  expect(screen.getByRole('button')).not.toHaveStyle({opacity: 0.5});
+});

@@ -25,7 +25,9 @@ export function Touchable({label, style, ...pressableProps}: TouchableProps) {
         style,
         pressed && styles.pressed,
         pressed && !isMotionReduced && styles.scaled,
-        pressableProps.disabled && styles.disabled,
+        pressableProps.disabled &&
+          !pressableProps['aria-busy'] &&
+          styles.disabled,
       ]}
     />
   );
