@@ -42,7 +42,7 @@ test('start sheet', async ({page}) => {
   await captureLoadedScreen(
     page,
     'plans/start-non-food',
-    'Name what you will give up.',
+    'Name it in a word or two.',
   );
 });
 

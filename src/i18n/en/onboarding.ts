@@ -22,7 +22,7 @@ export const onboarding = {
   reminders: {
     title: 'A gentle reminder',
     message:
-      'Horeb can tell you when a fast begins and ends, and invite you to check in once a day. Nothing you write ever appears in a notification.',
+      'Know when a fast begins and ends, and when to check in. Reminders never show what you write.',
     allow: 'Turn on reminders',
     decline: 'Not now',
   },

@@ -147,16 +147,9 @@ function PlanFooter({plan, onStart}: {plan: FastPlan; onStart(): void}) {
     );
   }
   if (today < openingDate) {
+    const date = formatLocalDate(openingDate, 'monthDayYear');
     return (
-      <ThemedText
-        variant="label"
-        color="textSecondary"
-        isCentered
-        maxFontSizeMultiplier={1.5}>
-        {t('lent.opensOn', {
-          date: formatLocalDate(openingDate, 'monthDayYear'),
-        })}
-      </ThemedText>
+      <Banner icon="time" tone="primary" message={t('lent.opensOn', {date})} />
     );
   }
   return <Button label={t('plan.start')} onPress={onStart} />;

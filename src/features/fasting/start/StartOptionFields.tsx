@@ -16,6 +16,8 @@ interface StartOptionFieldsProps extends PropsWithChildren {
   plan: FastPlan;
   control: StartFormControl;
   extraRow?: ReactNode;
+  /** Selects the wording of the labels. */
+  tense?: 'upcoming' | 'past';
 }
 
 /** `children` go above the intention. */
@@ -23,6 +25,7 @@ export function StartOptionFields({
   plan,
   control,
   extraRow,
+  tense = 'upcoming',
   children,
 }: StartOptionFieldsProps) {
   const {t} = useTranslation('fasting');
@@ -44,7 +47,7 @@ export function StartOptionFields({
         <SwitchRow
           icon="phone-portrait"
           tone="sky"
-          title={t('start.nonFoodTitle')}
+          title={t(`start.${tense}.nonFoodTitle`)}
           subtitle={t('start.nonFoodDescription')}
           value={nonFoodField.value}
           onChange={nonFoodField.onChange}
@@ -55,7 +58,7 @@ export function StartOptionFields({
         <FormTextField
           control={control}
           name="nonFoodSubject"
-          label={t('start.subjectLabel')}
+          label={t(`start.${tense}.subjectLabel`)}
           placeholder={t('start.subjectPlaceholder')}
           maxLength={NON_FOOD_SUBJECT_LIMITS.max}
           autoFocus
@@ -65,7 +68,7 @@ export function StartOptionFields({
       <FormTextField
         control={control}
         name="intention"
-        label={t('start.intentionLabel')}
+        label={t(`start.${tense}.intentionLabel`)}
         placeholder={t('start.intentionPlaceholder')}
         maxLength={INTENTION_LIMITS.max}
         // One line that wraps as it grows. The return key closes the keyboard.

@@ -110,7 +110,7 @@ export function PastFastSheet({onClose}: {onClose(): void}) {
         }}
         error={addition.error}
       />
-      <StartOptionFields plan={plan} control={control} />
+      <StartOptionFields plan={plan} control={control} tense="past" />
       {isFastRefusal(addition.error) && (
         <ErrorSummary message={t('add.refused')} />
       )}

@@ -145,7 +145,7 @@ describe('adding a past fast', () => {
 
   it('keeps the intention when the write fails', async () => {
     const services = await openSheet();
-    await fillField(/^What are you fasting for/, 'For my brother');
+    await fillField(/^What did you fast for/, 'For my brother');
     services.databaseFiles.failNextWrite();
 
     await pressControl('Add to History');

@@ -2,7 +2,6 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {RowGroup} from '@/components/Card';
-import {IconTile} from '@/components/Icon';
 import {Column, Row} from '@/components/Layout';
 import {ListRow} from '@/components/ListRow';
 import {openPassage} from '@/components/openPassage';
@@ -10,7 +9,10 @@ import {ThemedText} from '@/components/ThemedText';
 import {Touchable} from '@/components/Touchable';
 import {getPlan} from '@/content/plans/catalog';
 import {PassageText} from '@/features/bible/PassageText';
-import {CheckInRow} from '@/features/fasting/check-in/CheckInRow';
+import {
+  CheckInRow,
+  ROW_BODY_STYLE,
+} from '@/features/fasting/check-in/CheckInRow';
 import {getPlanDay} from '@/features/fasting/planRules';
 import type {Fast} from '@/features/fasting/types';
 import {EntryCard} from '@/features/journal/list/EntryCard';
@@ -79,29 +81,26 @@ export function TimelineDayItem({
 
 function HighlightRow({reference}: {reference: string}) {
   const {t} = useTranslation('history');
-  const styles = useStyles();
   const title = formatReference(reference);
   return (
     <Touchable
       label={`${t('story.highlighted')}, ${title}`}
-      onPress={() => openPassage(reference)}
-      style={styles.highlight}>
-      <Row gap="md">
-        <IconTile name="color-wand-outline" tone="amber" />
-        <Column isFlexible>
-          <ThemedText variant="caption" color="textTertiary">
-            {t('story.highlighted')}
-          </ThemedText>
-          <ThemedText variant="bodyStrong">{title}</ThemedText>
-        </Column>
-      </Row>
-      <PassageText
-        reference={reference}
-        variant="prose"
-        color="textSecondary"
-        numberOfLines={3}
-        isCitationHidden
+      onPress={() => openPassage(reference)}>
+      <ListRow
+        icon="color-wand-outline"
+        tone="amber"
+        eyebrow={t('story.highlighted')}
+        title={title}
       />
+      <View style={ROW_BODY_STYLE}>
+        <PassageText
+          reference={reference}
+          variant="prose"
+          color="textSecondary"
+          numberOfLines={3}
+          isCitationHidden
+        />
+      </View>
     </Touchable>
   );
 }
@@ -117,5 +116,4 @@ const useStyles = createThemedStyles(({colors}) => ({
   },
   line: {flex: 1, width: 2, backgroundColor: colors.border},
   content: {paddingBottom: SPACING.xs},
-  highlight: {gap: SPACING.sm, padding: SPACING.lg},
 }));
