@@ -1,6 +1,6 @@
 import {useQueryClient} from '@tanstack/react-query';
 import {router} from 'expo-router';
-import {useState, type PropsWithChildren} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
@@ -8,7 +8,6 @@ import {Button} from '@/components/Button';
 import {Icon} from '@/components/Icon';
 import {Column, Row} from '@/components/Layout';
 import {ProgressRing} from '@/components/ProgressRing';
-import {ThemedText} from '@/components/ThemedText';
 import {Touchable} from '@/components/Touchable';
 import {getPlan} from '@/content/plans/catalog';
 import {useClockValue, useFormatTimestamp} from '@/services/ClockProvider';
@@ -17,10 +16,11 @@ import {DAY_MS} from '@contracts/time';
 import {useFastStage, useLatestFast} from '../data/useFasts';
 import {getCompletionHref} from '../hrefs';
 import {getDaysDone} from '../progress';
-import {FastRing, RING_SIZES} from '../timer/FastRing';
+import {FastRing} from '../timer/FastRing';
 import {FastSheets, type FastSheetName} from '../timer/FastSheets';
 import type {Fast} from '../types';
 import {HeroSkeleton} from './HeroSkeleton';
+import {HeroMessage, HeroTitles} from './HeroText';
 
 const JUST_COMPLETED_MS = 2 * DAY_MS;
 
@@ -195,70 +195,8 @@ function InvitationHero() {
   );
 }
 
-function HeroMessage({
-  title,
-  message,
-  children,
-}: PropsWithChildren<{title: string; message: string}>) {
-  return (
-    <Column gap="lg" justify="flex-end" style={styles.message}>
-      <Column gap="xs">
-        <ThemedText variant="title" color="onHeader">
-          {title}
-        </ThemedText>
-        <ThemedText color="onHeaderSecondary" maxFontSizeMultiplier={1.5}>
-          {message}
-        </ThemedText>
-      </Column>
-      {children}
-    </Column>
-  );
-}
-
-interface HeroTitlesProps {
-  eyebrow: string;
-  title: string;
-  detail: string;
-  hasChevron?: boolean;
-}
-
-function HeroTitles({eyebrow, title, detail, hasChevron}: HeroTitlesProps) {
-  return (
-    <>
-      <Row gap="xs">
-        <ThemedText
-          variant="label"
-          color="onHeaderSecondary"
-          maxFontSizeMultiplier={1.5}
-          style={styles.eyebrow}>
-          {eyebrow}
-        </ThemedText>
-        {hasChevron && (
-          <Icon name="chevron-forward" size={14} color="onHeaderSecondary" />
-        )}
-      </Row>
-      <ThemedText
-        variant="title"
-        color="onHeader"
-        maxFontSizeMultiplier={1.25}
-        style={styles.title}>
-        {title}
-      </ThemedText>
-      <ThemedText
-        variant="caption"
-        color="onHeaderSecondary"
-        maxFontSizeMultiplier={1.5}>
-        {detail}
-      </ThemedText>
-    </>
-  );
-}
-
 const styles = StyleSheet.create({
-  message: {minHeight: RING_SIZES.compact},
   // On a narrow phone, the summary wraps below the ring.
   summary: {flexGrow: 1, flexBasis: 140},
-  eyebrow: {flexShrink: 1},
-  title: {fontSize: 26},
   halfButton: {flexGrow: 1, minWidth: '45%'},
 });
