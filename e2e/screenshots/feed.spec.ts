@@ -125,6 +125,7 @@ test('offline and the post menu', async ({page}) => {
   await openFeed(page);
   await setControls(page, {isOffline: true});
   await pressControl(page, 'Pray for Ruth');
+  await page.getByText('When you were last online').waitFor();
   await captureState(page, 'feed-offline', '24 praying');
   await pressControl(page, 'Options for Ruth’s post');
   await captureState(page, 'feed-menu', 'Block this person');

@@ -13,7 +13,7 @@ test('joining by a link', async ({page}) => {
   await pressControl(page, 'Join group');
   await captureState(page, 'join-full', 'Group is full');
 
-  await visitPath(page, `/join/${group.code}`);
+  await pressControl(page, 'Try again');
   await stallRequests(page, /joinGroupByCode/);
   await pressControl(page, 'Join group');
   await captureState(page, 'join-loading', 'Joining…');

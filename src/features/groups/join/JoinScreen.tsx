@@ -70,14 +70,15 @@ function JoinHeader({code}: {code?: string}) {
   );
 }
 
-function RefusedInvite({
-  reason,
-  message,
-}: {
+interface RefusedInviteProps {
   reason: ServerErrorReason;
   message: string;
-}) {
-  const {t} = useTranslation('groups');
+  /** For after the leader has made room or readmitted the user. */
+  onRetry?(): void;
+}
+
+function RefusedInvite({reason, message, onRetry}: RefusedInviteProps) {
+  const {t} = useTranslation(['groups', 'common']);
   const getErrorMessage = useErrorMessage();
   return (
     <Screen header={<JoinHeader />}>
@@ -85,8 +86,15 @@ function RefusedInvite({
         icon={reason === 'group_full' ? 'people' : 'link'}
         title={getErrorMessage(reason)}
         message={message}
-        action={{label: t('gone.action'), onPress: returnToGroupList}}
-      />
+        action={{label: t('gone.action'), onPress: returnToGroupList}}>
+        {onRetry && (
+          <Button
+            label={t('common:tryAgain')}
+            variant="ghost"
+            onPress={onRetry}
+          />
+        )}
+      </EmptyContent>
     </Screen>
   );
 }
@@ -119,6 +127,7 @@ function JoinConfirmation({
       <RefusedInvite
         reason={reason}
         message={t(`join.${reason}`, {count: MAX_MEMBER_COUNT})}
+        onRetry={request.reset}
       />
     );
   }
