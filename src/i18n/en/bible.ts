@@ -12,6 +12,7 @@ export const bible = {
   },
   jump: {
     label: 'Go to a book or passage',
+    placeholder: 'Book or passage',
     open: 'Open {{reference}}',
     searchFor: 'Search the Bible for “{{text}}”',
   },
@@ -125,6 +126,27 @@ export const bible = {
       title: 'No highlights yet',
       message: 'Tap a verse while you read, then choose a color.',
     },
+    search: {
+      bookmarks: {
+        label: 'Search your bookmarks',
+        placeholder: 'Passage or note',
+        matchCount: '{{matchCount, number}} of {{markCount, number}} bookmarks',
+        noMatchTitle: 'No bookmarks found',
+        noMatchMessage:
+          'Try a book, a passage such as Psalm 23, or a word from your note.',
+      },
+      highlights: {
+        label: 'Search your highlights',
+        placeholder: 'Book or passage',
+        matchCount:
+          '{{matchCount, number}} of {{markCount, number}} highlights',
+        noMatchTitle: 'No highlights found',
+        noMatchMessage:
+          'Try a book, a passage such as Psalm 23, or another color.',
+      },
+      showAll: 'Show all',
+    },
+    colorFilter: {title: 'Color', option: 'Show {{color}} highlights'},
     startReading: 'Start reading',
     open: 'Open {{reference}}',
     editBookmark: 'Edit the bookmark on {{reference}}',
