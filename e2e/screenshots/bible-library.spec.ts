@@ -1,3 +1,5 @@
+import {expect} from '@playwright/test';
+
 import {
   openApp,
   pressControl,
@@ -11,6 +13,13 @@ import {captureErrorAndLoading} from '../support/commonStates';
 import {getSkeletons} from '../support/fasting';
 
 const NOW = '2027-01-20T15:00:00Z';
+const LONGEST_RECENT_SEARCHES = [
+  'isn’t this the fast that I have chosen: to release the bonds of wickedness, to undo the straps',
+  'wilderness',
+  '“bread of life”',
+  'fasting prayer',
+  'mercy',
+];
 
 function searchBible(page, text) {
   return page.getByLabel('Search the Bible').fill(text);
@@ -59,6 +68,55 @@ test('search results', async ({page}) => {
   await pressControl(page, 'New Testament', 'radio');
   await page.getByText('No verses found').waitFor();
   await captureScreen(page, 'bible/search-empty');
+});
+
+test('recent searches', async ({page}) => {
+  await openApp(page, '/bible-search');
+  for (const text of LONGEST_RECENT_SEARCHES) {
+    await searchBible(page, text);
+    await page.keyboard.press('Enter');
+  }
+  await searchBible(page, '');
+  await page.getByRole('heading', {name: 'Recent'}).waitFor();
+  await captureScreen(page, 'bible/search-recent');
+  await pressControl(page, 'Clear recent searches');
+  await page.getByText('Recent searches cleared').waitFor();
+  await captureScreen(page, 'bible/search-recent-cleared');
+});
+
+test('saved verses search', async ({page}) => {
+  await openApp(page);
+  await runSql(
+    page,
+    `INSERT INTO bookmarks (id, reference, note, createdAt, updatedAt)
+     SELECT key, key, value, ${Date.parse(NOW)}, 1 FROM json_each('{
+       "Ps.23.4": "For the hard days",
+       "Isa.58.6": "Read with José on day 3",
+       "Matt.4.4": "When the evening is hard"
+     }')`,
+  );
+  await runSql(
+    page,
+    `INSERT INTO highlights (book, chapter, verse, color, createdAt, updatedAt)
+     SELECT 'Ps', 119, key + 1, value, ${Date.parse(NOW)}, 1
+     FROM json_each('["yellow","green","blue","purple","pink","orange","green"]')`,
+  );
+  await visitPath(page, '/bible/bookmarks');
+  await page.getByLabel('Search your bookmarks').fill('hard');
+  await page.getByText('2 of 3 bookmarks').waitFor();
+  await expect(getSkeletons(page)).toHaveCount(0);
+  await captureScreen(page, 'bible/bookmarks-search');
+  await page.getByLabel('Search your bookmarks').fill('Jonah');
+  await page.getByText('No bookmarks found').waitFor();
+  await captureScreen(page, 'bible/bookmarks-no-match');
+  await pressControl(page, 'Highlights', 'tab');
+  await page.getByText('No highlights found').waitFor();
+  await captureScreen(page, 'bible/highlights-no-match');
+  await pressControl(page, 'Show all');
+  await pressControl(page, 'Show green highlights', 'checkbox');
+  await page.getByText('2 of 7 highlights').waitFor();
+  await expect(getSkeletons(page)).toHaveCount(0);
+  await captureScreen(page, 'bible/highlights-color');
 });
 
 test('search references', async ({page}) => {

@@ -1,7 +1,7 @@
 export const bibleSearch = {
   title: 'Search',
   fieldLabel: 'Search the Bible',
-  placeholder: 'Word, phrase or passage',
+  placeholder: 'Word or passage',
   changeTranslation: 'Change translation, {{abbreviation}}',
   testament: {
     label: 'Part of the Bible',
@@ -14,6 +14,12 @@ export const bibleSearch = {
   resultCount_other: '{{count, number}} verses',
   openPassage: 'Open {{reference}}',
   refusedReference: 'Check the reference',
+  recent: {
+    title: 'Recent',
+    clear: 'Clear',
+    clearLabel: 'Clear recent searches',
+    cleared: 'Recent searches cleared',
+  },
   suggestionsTitle: 'Try a search',
   tips: {
     title: 'Ways to search',

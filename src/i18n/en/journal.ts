@@ -16,6 +16,7 @@ export const journal = {
   typeLabel: 'Kind of entry',
   list: {
     search: 'Search your journal',
+    searchPlaceholder: 'Search entries',
     all: 'All',
     filters: {
       prayer: 'Prayers',

@@ -1,19 +1,23 @@
 import {memo} from 'react';
 
 import {PressableCard} from '@/components/Card';
-import {openPassage} from '@/components/openPassage';
 import {TextSpan, ThemedText} from '@/components/ThemedText';
 import {formatReference} from '@/lib/scripture/passage';
 import {createThemedStyles} from '@/styles/useTheme';
 
 import type {SearchResult} from '../text/search';
 
+interface SearchResultCardProps {
+  result: SearchResult;
+  /** Receives the verse's OSIS string. */
+  onOpen(reference: string): void;
+}
+
 /** Memoized because the list renders on every keystroke. */
 export const SearchResultCard = memo(function SearchResultCard({
   result,
-}: {
-  result: SearchResult;
-}) {
+  onOpen,
+}: SearchResultCardProps) {
   const styles = useStyles();
   const {book, chapter, verse, segments} = result;
   const osis = `${book}.${chapter}.${verse}`;
@@ -21,7 +25,7 @@ export const SearchResultCard = memo(function SearchResultCard({
   return (
     <PressableCard
       label={`${reference}, ${segments.map(({text}) => text).join('')}`}
-      onPress={() => openPassage(osis)}>
+      onPress={() => onOpen(osis)}>
       <ThemedText variant="label" color="primary">
         {reference}
       </ThemedText>

@@ -1,16 +1,13 @@
 import type {FlashListRef} from '@shopify/flash-list';
 import {useLocalSearchParams} from 'expo-router';
-import {useEffect, useMemo, useRef, useState} from 'react';
+import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 import {useDebounce} from 'use-debounce';
 
 import {Button} from '@/components/Button';
-import {PressableCard} from '@/components/Card';
-import {CardHeading} from '@/components/CardHeading';
 import {ChipGroup} from '@/components/Chip';
 import {EmptyContent} from '@/components/EmptyContent';
-import {Icon} from '@/components/Icon';
 import {Column} from '@/components/Layout';
 import {openPassage} from '@/components/openPassage';
 import {LoadError} from '@/components/QueryContent';
@@ -20,16 +17,17 @@ import {SearchField} from '@/components/SearchField';
 import {SectionLabel} from '@/components/Section';
 import {CardSkeleton} from '@/components/Skeleton';
 import type {Testament} from '@/lib/scripture/books';
-import {formatReference} from '@/lib/scripture/passage';
+import {useSetting} from '@/services/storage';
 
 import {HeaderPill} from '../HeaderPill';
-import {PassageText} from '../PassageText';
 import {findReferenceError, parseOsisReference} from '../reference';
 import type {SearchResult} from '../text/search';
 import {BibleContent} from '../translations/BibleContent';
 import {TranslationPickerSheet} from '../translations/TranslationPickerSheet';
 import {useChosenTranslation} from '../translations/useTranslations';
 import {formatReferenceError} from './formatReferenceError';
+import {PassageCard} from './PassageCard';
+import {addRecentSearch, RECENT_SEARCHES_SETTING} from './recentSearches';
 import {SearchResultCard} from './SearchResultCard';
 import {SearchSuggestions} from './SearchSuggestions';
 import {useVerseSearch} from './useVerseSearch';
@@ -76,7 +74,19 @@ export function SearchScreen() {
     listRef.current?.scrollToOffset({offset: 0, animated: false});
   }, [text, testament, translationId]);
 
-  function openTypedReference() {
+  const [recentSearches, saveRecentSearches] = useSetting(
+    RECENT_SEARCHES_SETTING,
+  );
+  const openResult = useCallback(
+    (resultReference: string) => {
+      saveRecentSearches(addRecentSearch(recentSearches, text));
+      openPassage(resultReference);
+    },
+    [recentSearches, saveRecentSearches, text],
+  );
+
+  function submitSearch() {
+    saveRecentSearches(addRecentSearch(recentSearches, typedText));
     const typedReference = parseOsisReference(typedText);
     if (typedReference) {
       openPassage(typedReference);
@@ -88,9 +98,9 @@ export function SearchScreen() {
       return (
         <SearchSuggestions
           language={translation?.language}
-          onChoose={example => {
+          onChoose={suggestion => {
             Keyboard.dismiss();
-            setTypedText(example);
+            setTypedText(suggestion);
           }}
         />
       );
@@ -139,19 +149,23 @@ export function SearchScreen() {
             placeholder={t('placeholder')}
             value={typedText}
             onChangeText={setTypedText}
-            onSubmitEditing={openTypedReference}
+            onSubmitEditing={submitSearch}
             autoFocus={initialText === ''}
           />
         </ScreenHeader>
       }
       data={results}
       keyExtractor={({book, chapter, verse}) => `${book}.${chapter}.${verse}`}
-      renderItem={({item}) => <SearchResultCard result={item} />}
+      renderItem={({item}) => (
+        <SearchResultCard result={item} onOpen={openResult} />
+      )}
       onEndReached={loadNextPage}
       ListHeaderComponent={
         text === '' ? null : (
           <Column gap="md">
-            {reference && <PassageCard reference={reference} />}
+            {reference && (
+              <PassageCard reference={reference} onOpen={openResult} />
+            )}
             {!isReference && (
               <ChipGroup
                 label={t('testament.label')}
@@ -208,22 +222,5 @@ function TranslationButton() {
         <TranslationPickerSheet onClose={() => setIsPickerOpen(false)} />
       )}
     </>
-  );
-}
-
-function PassageCard({reference}: {reference: string}) {
-  const {t} = useTranslation('bibleSearch');
-  const label = t('openPassage', {reference: formatReference(reference)});
-  return (
-    <PressableCard label={label} onPress={() => openPassage(reference)}>
-      <CardHeading
-        icon="book"
-        title={label}
-        trailing={
-          <Icon name="chevron-forward" size={18} color="textTertiary" />
-        }
-      />
-      <PassageText reference={reference} variant="prose" numberOfLines={4} />
-    </PressableCard>
   );
 }

@@ -6,6 +6,8 @@ import {Column, Row} from '@/components/Layout';
 import {ListRow} from '@/components/ListRow';
 import {Section} from '@/components/Section';
 
+import {RecentSearchList} from './RecentSearchList';
+
 const TIPS = [
   {name: 'words', icon: 'text'},
   {name: 'phrase', icon: 'chatbox-ellipses'},
@@ -28,6 +30,7 @@ export function SearchSuggestions({
   });
   return (
     <Column gap="md">
+      <RecentSearchList onChoose={onChoose} />
       <Section title={t('suggestionsTitle')}>
         <Row gap="sm" isWrapping>
           {examples.topics.map(topic => (
