@@ -1,4 +1,4 @@
-import {ACTION_CATEGORIES} from './actions';
+import {ACTION_CATEGORIES, type Action} from './actions';
 import type {QueueEntry} from './queueStorage';
 import type {ServerErrorReason} from './serverError';
 
@@ -25,6 +25,28 @@ export function listCategoryFailures(
   );
 }
 
+/** Returns whether the server would accept `later` ahead of `earlier`, but with a wrong result. */
+function dependsOnAction(later: Action, earlier: Action): boolean {
+  switch (earlier.type) {
+    // The server publishes no post until the profile has `shareInFeed`.
+    case 'updateProfile':
+      return (
+        earlier.request.shareInFeed &&
+        later.type === 'syncPresence' &&
+        later.request.fast?.isShared === true
+      );
+    // The server picks the next leader itself when the leader leaves.
+    case 'updateGroup':
+      return (
+        earlier.request.change.type === 'transfer_leadership' &&
+        later.type === 'deleteMembership' &&
+        later.request.groupId === earlier.request.groupId
+      );
+    default:
+      return false;
+  }
+}
+
 /**
  * Returns the oldest entry that has not failed in this flush and is not blocked. A category
  * without failures goes first, so that it never waits through the timeouts of stalled entries.
@@ -37,7 +59,10 @@ export function findNextEntry(
     entries.find(entry => listCategoryFailures(entry, failures).length === 0) ??
     entries.find(entry =>
       listCategoryFailures(entry, failures).every(
-        failure => failure.entry !== entry && isStalled(failure.entry),
+        ({entry: failedEntry}) =>
+          failedEntry !== entry &&
+          isStalled(failedEntry) &&
+          !dependsOnAction(entry.action, failedEntry.action),
       ),
     )
   );
