@@ -5,17 +5,11 @@ import {HOUR_MS} from '@contracts/time';
 
 import {createAccount} from './emulator/accounts';
 import {adminFirestore, readDocument} from './emulator/adminFirestore';
-import {createTestServices} from './fakes/createTestServices';
 import {createFast, insertFasts} from './fixtures/fasts';
 import {renderSignedIn} from './signIn';
 
-/** Signs in on a phone whose clock agrees with the server's. */
 export function renderMember(url, options = {}) {
-  return renderSignedIn({
-    url,
-    services: createTestServices({now: Date.now()}),
-    ...options,
-  });
+  return renderSignedIn({url, ...options});
 }
 
 /** Opens the timer of a member's fast that began an hour ago and is shared by default. */

@@ -8,9 +8,12 @@ import {fillField, pressControl, renderApp, storeSetting} from './renderApp';
 
 type Options = Parameters<typeof renderApp>[0] & {account?: TestAccount};
 
-/** Like `renderApp`, on a phone where `account`, or a new account, signed in earlier. */
+/**
+ * Like `renderApp`, on a phone where `account`, or a new account, signed in earlier.
+ * The default clock starts at the real time, which the server uses.
+ */
 export async function renderSignedIn({
-  services = createTestServices(),
+  services = createTestServices({now: Date.now()}),
   account: existingAccount,
   ...options
 }: Options = {}) {

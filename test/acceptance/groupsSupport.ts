@@ -25,7 +25,7 @@ export async function renderGroup(group, account, options = {}) {
   const {services} = await renderSignedIn({
     account,
     url: `/group/${group.id}`,
-    services: createTestServices({timeZone: 'UTC'}),
+    services: createTestServices({now: Date.now(), timeZone: 'UTC'}),
     ...options,
   });
   await screen.findByText(account.displayName);

@@ -10,8 +10,10 @@ import {FakeNetwork} from './FakeNetwork';
 import {FakePushService} from './FakePushService';
 import {FakeSharing} from './FakeSharing';
 
+const DEFAULT_NOW = Date.parse('2027-01-10T15:00:00Z');
+
 export function createTestServices({
-  now = Date.now(),
+  now = DEFAULT_NOW,
   timeZone = 'America/New_York',
 } = {}) {
   const network = new FakeNetwork();
