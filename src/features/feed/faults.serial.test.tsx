@@ -1,5 +1,4 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
-import {setLogLevel} from 'firebase/firestore';
 
 import {Session} from '@/features/account/session/Session';
 import {ServerError} from '@/lib/server/serverError';
@@ -22,9 +21,6 @@ import {
 } from '@test/renderApp';
 
 const MESSAGE_LABEL = 'Message for the feed (optional)';
-
-// The SDK warns about each denied write.
-setLogLevel('error');
 
 beforeEach(deleteAllPosts);
 afterEach(() => jest.restoreAllMocks());
