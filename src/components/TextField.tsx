@@ -8,12 +8,19 @@ import {
 import {useTranslation} from 'react-i18next';
 import {View, type TextInput, type TextInputProps} from 'react-native';
 
+import {replaceLineBreaks} from '@/lib/text/replaceLineBreaks';
 import {countCodePoints} from '@contracts/text';
 
 import {FieldError} from './FieldError';
 import {Column, Row} from './Layout';
 import {ThemedText} from './ThemedText';
 import {useFieldInput, useFieldStyles} from './useFieldInput';
+
+const WRAPPING_PROPS = {
+  multiline: true,
+  submitBehavior: 'blurAndSubmit',
+  returnKeyType: 'done',
+} as const;
 
 interface TextFieldProps extends TextInputProps {
   label: string;
@@ -23,6 +30,8 @@ interface TextFieldProps extends TextInputProps {
   hint?: string;
   error?: string;
   trailing?: ReactNode;
+  /** One line of text that wraps as it grows. The return key closes the keyboard. */
+  isWrapping?: boolean;
   /** Lets a form move the focus: to the next field, or to the first invalid one. */
   ref?: Ref<TextInput>;
 }
@@ -34,7 +43,9 @@ export function TextField({
   hint,
   error,
   trailing,
+  isWrapping,
   style,
+  onChangeText,
   onBlur,
   onFocus,
   ...inputProps
@@ -76,9 +87,13 @@ export function TextField({
         ]}>
         <Input
           {...sharedProps}
+          {...(isWrapping && WRAPPING_PROPS)}
           {...inputProps}
           aria-label={label}
           value={value}
+          onChangeText={text =>
+            onChangeText?.(isWrapping ? replaceLineBreaks(text) : text)
+          }
           onFocus={event => {
             setIsFocused(true);
             onFocus?.(event);

@@ -71,11 +71,7 @@ export function StartOptionFields({
         label={t(`start.${tense}.intentionLabel`)}
         placeholder={t('start.intentionPlaceholder')}
         maxLength={INTENTION_LIMITS.max}
-        // One line that wraps as it grows. The return key closes the keyboard.
-        multiline
-        submitBehavior="blurAndSubmit"
-        returnKeyType="done"
-        style={{minHeight: 0}}
+        isWrapping
       />
     </>
   );

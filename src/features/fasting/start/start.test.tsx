@@ -98,6 +98,16 @@ it('refuses an eating window under an hour', async () => {
   ).toBeVisible();
 });
 
+it('turns a line break pasted into the intention into a space', async () => {
+  await openStartSheet('daniel-7');
+  await fillField(INTENTION_LABEL, 'For my\r\nbrother');
+
+  expect(screen.getByLabelText(INTENTION_LABEL)).toHaveProp(
+    'value',
+    'For my brother',
+  );
+});
+
 it('keeps the intention when the write fails', async () => {
   const services = await openStartSheet('daniel-7');
   await fillField(INTENTION_LABEL, 'Wisdom');
