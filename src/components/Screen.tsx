@@ -59,7 +59,7 @@ export function ScreenFrame({
   );
 }
 
-function useContentPadding(footer: ReactNode) {
+function useContentPadding(footer?: ReactNode) {
   const bottomInset = useBottomInset();
   return {paddingBottom: SPACING.xxl + (footer ? 0 : bottomInset)};
 }
@@ -111,13 +111,13 @@ function ItemSeparator() {
 /** A virtualized list under a fixed header. */
 export function ListScreen<Item>({
   header,
-  footer,
   ...listProps
-}: FrameProps & FlashListProps<Item> & {ref?: Ref<FlashListRef<Item>>}) {
+}: Pick<FrameProps, 'header'> &
+  FlashListProps<Item> & {ref?: Ref<FlashListRef<Item>>}) {
   const styles = useStyles();
-  const contentPadding = useContentPadding(footer);
+  const contentPadding = useContentPadding();
   return (
-    <ScreenFrame header={header} footer={footer}>
+    <ScreenFrame header={header}>
       <View style={styles.list}>
         <FlashList
           keyboardShouldPersistTaps="handled"
