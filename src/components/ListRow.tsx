@@ -14,6 +14,13 @@ import {Touchable} from './Touchable';
 
 const THUMB_TRAVEL = 20;
 
+/** For text that continues a ListRow at the row's full width. */
+export const ROW_BODY_STYLE = {
+  marginTop: -SPACING.xs,
+  padding: SPACING.lg,
+  paddingTop: 0,
+};
+
 interface RowContentProps {
   title: string;
   /** A small line above the title. */

@@ -3,16 +3,13 @@ import {View} from 'react-native';
 
 import {RowGroup} from '@/components/Card';
 import {Column, Row} from '@/components/Layout';
-import {ListRow} from '@/components/ListRow';
+import {ListRow, ROW_BODY_STYLE} from '@/components/ListRow';
 import {openPassage} from '@/components/openPassage';
 import {ThemedText} from '@/components/ThemedText';
 import {Touchable} from '@/components/Touchable';
 import {getPlan} from '@/content/plans/catalog';
 import {PassageText} from '@/features/bible/PassageText';
-import {
-  CheckInRow,
-  ROW_BODY_STYLE,
-} from '@/features/fasting/check-in/CheckInRow';
+import {CheckInRow} from '@/features/fasting/check-in/CheckInRow';
 import {getPlanDay} from '@/features/fasting/planRules';
 import type {Fast} from '@/features/fasting/types';
 import {EntryCard} from '@/features/journal/list/EntryCard';
