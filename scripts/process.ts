@@ -10,7 +10,7 @@ export async function runCommand(
     stdio: 'inherit',
     env: {...process.env, ...env},
   });
-  // Ctrl-C signals the child too: stay alive until it has shut down.
+  // Ctrl-C signals the child too: keep running until it has exited.
   const ignoreSignal = () => {};
   process.on('SIGINT', ignoreSignal);
   await once(child, 'exit');

@@ -9,7 +9,7 @@ import {pressControl, renderApp} from './renderApp';
 
 const handler = jest.fn();
 
-// The tree must be gone before the check that follows every test.
+// The tree must be unmounted before the check that follows every test.
 describe('the role and label check', () => {
   afterEach(cleanup);
 

@@ -1,6 +1,7 @@
 import type {Page} from '@playwright/test';
 
 import {captureScreen} from '../support/capture';
+import {getSkeletons} from '../support/fasting';
 
 /** Waits for `text`, which only this state shows, then captures the screen. */
 export async function captureState(
@@ -14,7 +15,7 @@ export async function captureState(
 }
 
 export async function captureLoadingState(page: Page, name: string) {
-  await page.getByRole('progressbar', {name: 'Loading'}).first().waitFor();
+  await getSkeletons(page).first().waitFor();
   await captureScreen(page, name);
 }
 

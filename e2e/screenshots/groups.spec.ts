@@ -177,7 +177,7 @@ test('groups: a link for a guest, and to a deleted group', async ({page}) => {
   await openApp(page, `/group/${group.id}`);
   await captureState(page, 'group-guest', 'You don’t have to fast alone');
   await signIn(page, member);
-  await captureState(page, 'group-gone', 'You’re not in this group');
+  await captureState(page, 'group-unavailable', 'You’re not in this group');
   await visitPath(page, `/join/${group.code}`);
   await pressControl(page, 'Join group');
   await captureState(page, 'join-deleted', 'Group not found');

@@ -77,7 +77,7 @@ test('counts a report whose event arrives during a pause', async () => {
   expect(await readPost()).toMatchObject({hidden: true});
 });
 
-test('keeps each reported text after the post is gone', async () => {
+test('keeps each reported text after the post is deleted', async () => {
   await reportPost('a', 'b');
   await fast.update({message: 'Second text'});
   await reportPost('c');

@@ -61,9 +61,9 @@ function MemberGroupLoader({
       <FallbackScreen>
         <EmptyContent
           icon="people"
-          title={t('gone.title')}
-          message={t('gone.message')}
-          action={{label: t('gone.action'), onPress: returnToGroupList}}
+          title={t('unavailable.title')}
+          message={t('unavailable.message')}
+          action={{label: t('unavailable.action'), onPress: returnToGroupList}}
         />
       </FallbackScreen>
     );

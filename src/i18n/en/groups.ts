@@ -22,7 +22,7 @@ export const groups = {
     group: 'This group will appear here when you reconnect.',
     members: 'The members will appear here when you reconnect.',
   },
-  gone: {
+  unavailable: {
     title: 'You’re not in this group',
     message:
       'It may have been deleted, or its leader removed you. Your own fasts are still on this phone.',

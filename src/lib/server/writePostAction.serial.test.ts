@@ -45,13 +45,13 @@ describe.each([
 ])('a %s', (_type, createWrite) => {
   const sendWrite = () => writePostAction(firestore, createWrite());
 
-  test('succeeds when it is replayed after the post has gone', async () => {
+  test('succeeds when it is replayed after the post is deleted', async () => {
     await sendWrite();
     await getPostRef().delete();
     await expect(sendWrite()).resolves.toBeUndefined();
   });
 
-  test('is refused with post_unavailable when the post has gone', async () => {
+  test('is refused with post_unavailable when the post is deleted', async () => {
     await getPostRef().delete();
     await expect(sendWrite()).rejects.toMatchObject({
       reason: 'post_unavailable',

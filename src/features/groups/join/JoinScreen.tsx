@@ -86,7 +86,7 @@ function RefusedInvite({reason, message, onRetry}: RefusedInviteProps) {
         icon={reason === 'group_full' ? 'people' : 'link'}
         title={getErrorMessage(reason)}
         message={message}
-        action={{label: t('gone.action'), onPress: returnToGroupList}}>
+        action={{label: t('unavailable.action'), onPress: returnToGroupList}}>
         {onRetry && (
           <Button
             label={t('common:tryAgain')}
