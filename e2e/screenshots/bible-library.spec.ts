@@ -102,7 +102,15 @@ test('saved verses search', async ({page}) => {
      FROM json_each('["yellow","green","blue","purple","pink","orange","green"]')`,
   );
   await visitPath(page, '/bible/bookmarks');
+  await page.getByText(/^Even though I walk/).waitFor();
+  await expect(getSkeletons(page)).toHaveCount(0);
+  await setControls(page, {databaseMode: 'readsFail'});
   await page.getByLabel('Search your bookmarks').fill('hard');
+  await page.getByText(/could not be searched/).waitFor();
+  await captureScreen(page, 'bible/bookmarks-search-error');
+  await setControls(page, {databaseMode: 'normal'});
+  await pressControl(page, 'Try again');
+  await expect(page.getByText(/could not be searched/)).toBeHidden();
   await page.getByText('2 of 3 bookmarks').waitFor();
   await expect(getSkeletons(page)).toHaveCount(0);
   await captureScreen(page, 'bible/bookmarks-search');

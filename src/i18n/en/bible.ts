@@ -129,21 +129,21 @@ export const bible = {
     search: {
       bookmarks: {
         label: 'Search your bookmarks',
-        placeholder: 'Passage or note',
         matchCount: '{{matchCount, number}} of {{markCount, number}} bookmarks',
         noMatchTitle: 'No bookmarks found',
         noMatchMessage:
-          'Try a book, a passage such as Psalm 23, or a word from your note.',
+          'Try a word from the verse or your note, or a passage such as Psalm 23.',
       },
       highlights: {
         label: 'Search your highlights',
-        placeholder: 'Book or passage',
         matchCount:
           '{{matchCount, number}} of {{markCount, number}} highlights',
         noMatchTitle: 'No highlights found',
         noMatchMessage:
-          'Try a book, a passage such as Psalm 23, or another color.',
+          'Try a word from the verse, a passage such as Psalm 23, or another color.',
       },
+      placeholder: 'Word or passage',
+      versesFailed: 'The words of the verses could not be searched.',
       showAll: 'Show all',
     },
     colorFilter: {title: 'Color', option: 'Show {{color}} highlights'},

@@ -1,8 +1,15 @@
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 
+import {createTestServices} from '@test/fakes/createTestServices';
 import {seedMarks} from '@test/fixtures/bible';
-import {fillField, pressControl, renderApp} from '@test/renderApp';
+import {
+  fillField,
+  pressControl,
+  renderApp,
+  storeSetting,
+} from '@test/renderApp';
 
+import {TRANSLATION_SETTING} from '../translations/translation';
 import {saveBookmark, saveHighlights} from './markRepository';
 
 async function seedSeveralMarks(transaction) {
@@ -45,12 +52,68 @@ function getListedReferences() {
     .sort();
 }
 
+function expectListedReferences(references) {
+  return waitFor(() => expect(getListedReferences()).toEqual(references));
+}
+
 test('searches the notes of bookmarks', async () => {
   await openBookmarks();
 
   await fillField('Search your bookmarks', "jose's");
 
-  expect(getListedReferences()).toEqual(['Isaiah 58:6']);
+  await expectListedReferences(['Isaiah 58:6']);
+});
+
+test('searches every verse of a highlight', async () => {
+  await openHighlights();
+
+  await fillField('Search your highlights', 'shepherd pastures');
+
+  await expectListedReferences(['Psalm 23:1–2']);
+});
+
+test('searches the verses of the chosen translation', async () => {
+  const services = createTestServices();
+  services.mediaStore.install('bibles/kjv.sqlite');
+  await storeSetting(TRANSLATION_SETTING, 'kjv');
+  await renderApp({url: '/bible/bookmarks', services, seed: seedSeveralMarks});
+
+  await fillField('Search your bookmarks', 'thy rod');
+
+  await expectListedReferences(['Psalm 23:4']);
+});
+
+test('searches the bundled translation while the chosen one is not installed', async () => {
+  await storeSetting(TRANSLATION_SETTING, 'kjv');
+  await openBookmarks();
+
+  await fillField('Search your bookmarks', 'your rod');
+
+  await expectListedReferences(['Psalm 23:4']);
+});
+
+async function searchWithReadError(searchText) {
+  const {databaseFiles} = await openBookmarks();
+  await screen.findByText('For the hard days');
+  databaseFiles.setReadError(new Error('disk I/O error'));
+  await fillField('Search your bookmarks', searchText);
+  await screen.findByText('The words of the verses could not be searched.');
+  databaseFiles.setReadError(null);
+}
+
+test('searches the notes when the verses cannot be read', async () => {
+  await searchWithReadError('hard');
+
+  await expectListedReferences(['Psalm 23:4']);
+});
+
+test('a failed read of the verses can be tried again', async () => {
+  await searchWithReadError('valley');
+
+  await pressControl('Try again');
+
+  await screen.findByText('1 of 2 bookmarks');
+  expect(getListedReferences()).toEqual(['Psalm 23:4']);
 });
 
 test('counts the matches', async () => {
@@ -58,7 +121,7 @@ test('counts the matches', async () => {
 
   await fillField('Search your bookmarks', 'hard');
 
-  expect(screen.getByText('1 of 2 bookmarks')).toBeVisible();
+  expect(await screen.findByText('1 of 2 bookmarks')).toBeVisible();
 });
 
 test('applies the search to the other tab', async () => {
@@ -76,7 +139,7 @@ test('says when no bookmark matches', async () => {
 
   await fillField('Search your bookmarks', 'Jonah');
 
-  expect(screen.getByText('No bookmarks found')).toBeVisible();
+  expect(await screen.findByText('No bookmarks found')).toBeVisible();
 });
 
 test('searches the new text of an edited note', async () => {

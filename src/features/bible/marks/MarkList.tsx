@@ -8,6 +8,7 @@ import {
 } from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {Banner} from '@/components/Banner';
 import {EmptyContent} from '@/components/EmptyContent';
 import {Column} from '@/components/Layout';
 import {QueryContent} from '@/components/QueryContent';
@@ -22,6 +23,7 @@ import {
   resumeReading,
 } from '../reader/readingPosition';
 import {createMarkSearch, type SearchableMark} from './markSearch';
+import {useMarkVerseTexts} from './useMarkVerseTexts';
 
 export const MARK_KINDS = ['bookmarks', 'highlights'] as const;
 export type MarkKind = (typeof MARK_KINDS)[number];
@@ -42,6 +44,27 @@ interface MarkListProps<Mark> extends MarkTabProps {
   filter?: {control: ReactNode; isMatch(mark: Mark): boolean; clear(): void};
 }
 
+function useMarkSearch<Mark extends SearchableMark>(
+  marks: Mark[] | undefined,
+  searchText: string,
+) {
+  const verseTextsQuery = useMarkVerseTexts(marks ?? [], {
+    isEnabled: marks !== undefined && searchText !== '',
+  });
+  const {data: verseTexts, isPending} = verseTextsQuery;
+  const searchMarks = useMemo(
+    () => createMarkSearch(marks ?? [], verseTexts),
+    [marks, verseTexts],
+  );
+  // A search without the verses would briefly report that nothing matches.
+  const appliedText = useDeferredValue(isPending ? '' : searchText);
+  const searchResults = useMemo(
+    () => searchMarks(appliedText),
+    [searchMarks, appliedText],
+  );
+  return {searchResults, verseTextsQuery};
+}
+
 export function MarkList<Mark extends SearchableMark>({
   kind,
   query,
@@ -50,16 +73,11 @@ export function MarkList<Mark extends SearchableMark>({
   filter,
   ...listProps
 }: MarkListProps<Mark>) {
-  const {t} = useTranslation('bible');
+  const {t} = useTranslation(['bible', 'common']);
   const markCount = query.data?.length ?? 0;
-  const deferredSearchText = useDeferredValue(searchText);
-  const searchMarks = useMemo(
-    () => createMarkSearch(query.data ?? []),
-    [query.data],
-  );
-  const searchResults = useMemo(
-    () => searchMarks(deferredSearchText),
-    [searchMarks, deferredSearchText],
+  const {searchResults, verseTextsQuery} = useMarkSearch(
+    query.data,
+    searchText,
   );
   const marks = filter ? searchResults.filter(filter.isMatch) : searchResults;
 
@@ -77,11 +95,22 @@ export function MarkList<Mark extends SearchableMark>({
           <Column gap="md">
             <SearchField
               label={t(`marks.search.${kind}.label`)}
-              placeholder={t(`marks.search.${kind}.placeholder`)}
+              placeholder={t('marks.search.placeholder')}
               value={searchText}
               onChangeText={onChangeSearchText}
             />
             {filter?.control}
+            {searchText !== '' && verseTextsQuery.isError && (
+              <Banner
+                icon="alert-circle"
+                tone="rose"
+                message={t('marks.search.versesFailed')}
+                action={{
+                  label: t('common:tryAgain'),
+                  onPress: () => void verseTextsQuery.refetch(),
+                }}
+              />
+            )}
             {marks.length > 0 && marks.length < markCount && (
               <SectionLabel>
                 {t(`marks.search.${kind}.matchCount`, {

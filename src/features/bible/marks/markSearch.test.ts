@@ -7,8 +7,13 @@ const MARKS = [
   {reference: '1John.1.3'},
 ];
 
+const VERSE_TEXTS = new Map([['Ps.23.1-Ps.23.3', 'Yahweh is my shepherd']]);
+
 function findReferences(searchText) {
-  return createMarkSearch(MARKS)(searchText).map(mark => mark.reference);
+  return createMarkSearch(
+    MARKS,
+    VERSE_TEXTS,
+  )(searchText).map(mark => mark.reference);
 }
 
 test.each([
@@ -18,6 +23,7 @@ test.each([
   ['a curly apostrophe', 'god’s'],
   ['words in another order', '  josé   care '],
   ['the start of a word', 'car'],
+  ['a word of its verses', 'shepherd'],
   ['words from both the reference and the note', 'psalm care'],
   ['the plural name of the book', 'psalms care'],
   ['a range typed with a hyphen', '23:1-3'],
@@ -56,5 +62,5 @@ test('finds the marks of an abbreviated book', () => {
 });
 
 test('returns every mark for blank text', () => {
-  expect(createMarkSearch(MARKS)('  ')).toEqual(MARKS);
+  expect(createMarkSearch(MARKS, VERSE_TEXTS)('  ')).toEqual(MARKS);
 });

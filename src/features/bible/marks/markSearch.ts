@@ -15,9 +15,13 @@ export interface SearchableMark {
   note?: string;
 }
 
+/** The plain text of passages, by OSIS string. */
+export type VerseTexts = ReadonlyMap<string, string>;
+
 interface IndexEntry {
   passage: Passage | null;
-  referenceText: string;
+  /** The reference and the verses. */
+  passageText: string;
   noteText: string;
 }
 
@@ -26,13 +30,18 @@ function normalizeText(text: string): string {
   return normalizeSearchText(text).replaceAll('–', '-');
 }
 
-function createIndexEntry({reference, note = ''}: SearchableMark): IndexEntry {
+function createIndexEntry(
+  {reference, note = ''}: SearchableMark,
+  verseText = '',
+): IndexEntry {
   const passage = parsePassage(reference);
   // The formatted reference says "Psalm", and the book's name is "Psalms".
   const bookName = passage ? getBook(passage.book).name : '';
   return {
     passage,
-    referenceText: normalizeText(`${formatReference(reference)} ${bookName}`),
+    passageText: normalizeText(
+      `${formatReference(reference)} ${bookName} ${verseText}`,
+    ),
     noteText: normalizeText(note),
   };
 }
@@ -55,25 +64,27 @@ function createPredicate(searchText: string): (entry: IndexEntry) => boolean {
   const error = findReferenceError(text);
   const typedBook = error?.reason === 'chapterMissing' ? error.book : null;
   const words = text.split(' ');
-  return ({passage, referenceText, noteText}) =>
+  return ({passage, passageText, noteText}) =>
     passage?.book === typedBook ||
-    words.every(
-      word => referenceText.includes(word) || noteText.includes(word),
-    );
+    words.every(word => passageText.includes(word) || noteText.includes(word));
 }
 
 /**
  * Returns a function that filters `marks`, in their order. A reference such as "ps 23" matches the
- * marks that overlap it. Other text matches when each word is in the reference or the note.
+ * marks that overlap it. Other text matches when each word is in the reference, verses or note.
  */
 export function createMarkSearch<Mark extends SearchableMark>(
   marks: readonly Mark[],
+  verseTexts: VerseTexts | undefined,
 ): (searchText: string) => readonly Mark[] {
   let index: {mark: Mark; entry: IndexEntry}[] | undefined;
   return searchText => {
     if (searchText.trim() === '') return marks;
     // Built by the first search, so that opening the list does not pay for it.
-    index ??= marks.map(mark => ({mark, entry: createIndexEntry(mark)}));
+    index ??= marks.map(mark => ({
+      mark,
+      entry: createIndexEntry(mark, verseTexts?.get(mark.reference)),
+    }));
     const isMatch = createPredicate(searchText);
     return index.filter(({entry}) => isMatch(entry)).map(({mark}) => mark);
   };
