@@ -58,7 +58,7 @@ test('cancels the notifications', async () => {
 test('removes the downloads', async () => {
   const services = createTestServices({now: NOW});
   const [{remotePath}] = services.mediaStore.items;
-  await services.mediaStore.install(remotePath);
+  services.mediaStore.install(remotePath);
   await renderDataScreen(services);
 
   await wipeData();
@@ -105,7 +105,7 @@ test.each([
   },
 );
 
-test('says so when a download cannot be removed', async () => {
+test('reports a download that cannot be removed', async () => {
   const services = createTestServices({now: NOW});
   services.mediaStore.install(services.mediaStore.items[0].remotePath);
   services.mediaStore.remove = () => Promise.reject(new Error('I/O error'));

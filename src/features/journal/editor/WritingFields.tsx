@@ -5,6 +5,7 @@ import {FieldError} from '@/components/FieldError';
 import {Column} from '@/components/Layout';
 import {ThemedText} from '@/components/ThemedText';
 import {useFieldInput} from '@/components/useFieldInput';
+import {replaceLineBreaks} from '@/lib/text/replaceLineBreaks';
 import {
   CONTENT_COLUMN,
   MIN_TOUCH_TARGET,
@@ -22,7 +23,6 @@ import {useVisibleCaret} from './useVisibleCaret';
 const COUNTER_THRESHOLD = 0.9;
 /** Three lines at the default font scale. A taller title scrolls, which leaves room for the body. */
 const MAX_TITLE_HEIGHT = 104;
-const LINE_BREAK_PATTERN = /[\r\n]+/g;
 
 /** Shows a counter near `maxLength`, and an error beyond it. The inputs never cut text. */
 function LengthNotice({text, maxLength}: {text: string; maxLength: number}) {
@@ -83,10 +83,7 @@ export function WritingFields({control, isAutoFocused}: WritingFieldsProps) {
         onSubmitEditing={() => caretProps.ref.current?.focus()}
         autoComplete="off"
         value={title.value}
-        // The return key submits, but pasted text can hold line breaks.
-        onChangeText={text =>
-          title.onChange(text.replace(LINE_BREAK_PATTERN, ' '))
-        }
+        onChangeText={text => title.onChange(replaceLineBreaks(text))}
         style={[styles.column, styles.input, styles.title]}
       />
       <Column style={styles.column}>
