@@ -147,6 +147,7 @@ export function BibleScreen() {
       }>
       <SearchField
         label={t('jump.label')}
+        placeholder={t('jump.placeholder')}
         value={jumpText}
         enterKeyHint="go"
         onChangeText={setJumpText}

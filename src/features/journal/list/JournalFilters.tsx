@@ -29,6 +29,7 @@ export function JournalFilters({filter, onChange}: JournalFiltersProps) {
         <Column isFlexible>
           <SearchField
             label={t('list.search')}
+            placeholder={t('list.searchPlaceholder')}
             value={filter.searchText}
             onChangeText={searchText => onChange({searchText})}
           />
