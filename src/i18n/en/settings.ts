@@ -66,7 +66,7 @@ export const settings = {
     phone: {
       title: 'What stays on your phone',
       paragraphs: [
-        'Your journal, check-ins, intentions, reflections, fasting history, reading history, highlights and bookmarks are stored on this phone. Horeb never sends them to us, and keeps them out of your phone’s own backups.',
+        'Your journal, check-ins, intentions, reflections, fasting history, reading history, recent Bible searches, highlights and bookmarks are stored on this phone. Horeb never sends them to us, and keeps them out of your phone’s own backups.',
         'They leave only when you export or share them yourself. An exported file is not encrypted. The journal lock hides your writing behind your phone’s passcode or biometrics, but adds no encryption of its own.',
       ],
     },
