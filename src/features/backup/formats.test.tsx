@@ -98,9 +98,9 @@ describe('AsyncStorage version 1', () => {
   );
 
   test('opens with every preference', async () => {
-    expect(getPreferences((await loadSettingsStore()).getState())).toEqual(
-      EXPORT.preferences,
-    );
+    expect(
+      getPreferences((await loadSettingsStore()).getState()),
+    ).toMatchObject(EXPORT.preferences);
   });
 
   test.each([

@@ -72,6 +72,8 @@ export const bible = {
     larger: 'Larger text',
     lineSpacing: 'Line spacing',
     lineSpacings: {compact: 'Compact', normal: 'Normal', relaxed: 'Relaxed'},
+    speechSpeed: 'Voice speed',
+    speechSpeeds: {slow: 'Slow', normal: 'Steady', fast: 'Quick'},
     theme: 'Theme',
     themes: {system: 'Auto', paper: 'Paper', sepia: 'Sepia', night: 'Night'},
     specimen: 'Aa',

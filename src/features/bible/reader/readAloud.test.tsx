@@ -39,6 +39,34 @@ test('queues every verse of the chapter at once', async () => {
   ]);
 });
 
+test('speaks at the chosen speed', async () => {
+  await renderApp({url: '/passage/Ps.117'});
+  await pressControl('Reading preferences');
+  await pressControl('Slow', 'radio');
+  await pressControl('Close');
+
+  await pressControl('Read aloud');
+
+  expect(getUtterance().rate).toBe(0.8);
+});
+
+test('continues from the spoken verse when the speed changes', async () => {
+  await renderApp({url: '/passage/Ps.117'});
+  await pressControl('Read aloud');
+  await act(async () => getUtterance(1).onStart());
+  await pressControl('Reading preferences');
+  Speech.speak.mockClear();
+
+  await pressControl('Quick', 'radio');
+
+  expect(Speech.speak.mock.calls).toEqual([
+    [
+      expect.stringMatching(/^For his loving kindness/),
+      expect.objectContaining({rate: 1.2}),
+    ],
+  ]);
+});
+
 test('ends after the last verse', async () => {
   await renderApp({url: '/passage/Ps.117'});
   await pressControl('Read aloud');

@@ -17,7 +17,7 @@ interface SpeechListeners {
  */
 export function speakVerses(
   verses: Chapter['verses'],
-  language: string,
+  voiceOptions: Pick<Speech.SpeechOptions, 'language' | 'rate'>,
   {onVerseStart, onEnd, onError}: SpeechListeners,
 ): () => void {
   let isCancelled = false;
@@ -32,7 +32,7 @@ export function speakVerses(
   function enqueueVerses() {
     for (const [index, {verse, text}] of verses.entries()) {
       Speech.speak(text, {
-        language,
+        ...voiceOptions,
         onStart: createCallback(() => onVerseStart(verse)),
         onDone: index === verses.length - 1 ? createCallback(onEnd) : undefined,
         onStopped: createCallback(onEnd),

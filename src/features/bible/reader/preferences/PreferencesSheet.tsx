@@ -176,6 +176,17 @@ function PreferenceControls() {
           onChange={lineSpacing => updatePreferences({lineSpacing})}
         />
       </Field>
+      <Field label={t('preferences.speechSpeed')}>
+        <ChipGroup
+          label={t('preferences.speechSpeed')}
+          options={OPTIONS.speechSpeed.unwrap().options.map(value => ({
+            value,
+            label: t(`preferences.speechSpeeds.${value}`),
+          }))}
+          value={preferences.speechSpeed}
+          onChange={speechSpeed => updatePreferences({speechSpeed})}
+        />
+      </Field>
       <RowGroup>
         <SwitchRow
           title={t('preferences.redLetters')}

@@ -13,6 +13,8 @@ export const readerPreferencesSchema = z.object({
   theme: z.enum(['system', 'paper', 'sepia', 'night']),
   hasRedLetters: z.boolean(),
   shouldKeepAwake: z.boolean(),
+  // Preferences stored by version 1.0.0 lack this field.
+  speechSpeed: z.enum(['slow', 'normal', 'fast']).default('normal'),
 });
 
 export type ReaderPreferences = z.infer<typeof readerPreferencesSchema>;
@@ -28,6 +30,7 @@ export const READER_PREFERENCES_SETTING = defineSetting(
     theme: 'system',
     hasRedLetters: true,
     shouldKeepAwake: false,
+    speechSpeed: 'normal',
   },
 );
 
@@ -37,6 +40,9 @@ export const READER_FONTS = {
   sans: {regular: FONTS.regular, italic: FONTS.regularItalic},
   hyperlegible: {regular: FONTS.hyperlegible, italic: FONTS.hyperlegibleItalic},
 } as const;
+
+/** Multiples of the synthesizer's default rate. */
+export const SPEECH_RATES = {slow: 0.8, normal: 1, fast: 1.2};
 
 const LINE_HEIGHT_RATIOS = {compact: 1.4, normal: 1.63, relaxed: 1.9};
 
