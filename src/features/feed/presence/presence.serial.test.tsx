@@ -9,7 +9,7 @@ import {DAY_MS} from '@contracts/time';
 import {readDocument} from '@test/emulator/adminFirestore';
 import {createAccount} from '@test/emulator/accounts';
 import {createGroup} from '@test/emulator/groups';
-import {insertPost} from '@test/emulator/posts';
+import {deleteAllPosts, insertPost} from '@test/emulator/posts';
 import {
   listPosts,
   renderMember,
@@ -25,6 +25,7 @@ import {
   resumeAfter,
 } from '@test/renderApp';
 
+beforeEach(deleteAllPosts);
 afterEach(() => jest.restoreAllMocks());
 
 const openPath = path => act(async () => router.push(path));
