@@ -27,6 +27,12 @@ test.each([
     createPresence({isShared: true}),
   ],
   ['leaving', 'transfer of leadership', TRANSFER, createLeave('chapel')],
+  [
+    'leaving',
+    'join',
+    {type: 'joinGroupByCode', request: {code: 'ABCDEF'}},
+    createLeave('chapel'),
+  ],
 ])(
   '%s waits for a stalled %s',
   (_laterTitle, _stalledTitle, stalled, later) => {

@@ -42,6 +42,9 @@ function dependsOnAction(later: Action, earlier: Action): boolean {
         later.type === 'deleteMembership' &&
         later.request.groupId === earlier.request.groupId
       );
+    // A code does not name its group, so the join could undo the leaving of any group.
+    case 'joinGroupByCode':
+      return later.type === 'deleteMembership';
     default:
       return false;
   }
