@@ -58,6 +58,12 @@ describe('restore', () => {
     expect(await readPost()).toMatchObject({hidden: false, reportCount: 1});
   });
 
+  test('opens the case again on a new report', async () => {
+    await reportPost('d');
+
+    expect(await runModerationCommand(['list', 'open'])).toContain(fast.postId);
+  });
+
   test('lets 3 new reporters hide the post', async () => {
     await reportPost('d', 'e', 'f');
 

@@ -31,6 +31,14 @@ function addReportedText(
   return isKnown ? texts : [...texts, {displayName, message}];
 }
 
+function getReportedStatus(
+  status: ModerationCase['status'],
+  reporterCount: number,
+): ModerationCase['status'] {
+  if (status === 'removed' || status === 'hidden') return status;
+  return reporterCount >= REPORTER_COUNT_TO_HIDE ? 'hidden' : 'open';
+}
+
 /** Returns undefined when the case already holds the reporter. */
 function addReport(
   current: ModerationCase,
@@ -45,12 +53,9 @@ function addReport(
     return undefined;
   }
   const reporterIds = [...current.reporterIds, reporterId];
-  const shouldHide =
-    reporterIds.length >= REPORTER_COUNT_TO_HIDE &&
-    current.status !== 'removed';
   return {
     ...current,
-    status: shouldHide ? 'hidden' : current.status,
+    status: getReportedStatus(current.status, reporterIds.length),
     reporterIds,
     reasons: [...new Set([...current.reasons, reason])],
     reportedTexts: addReportedText(current.reportedTexts, post),
