@@ -81,14 +81,14 @@ export const settings = {
       title: 'With an account',
       paragraphs: [
         'Google’s Firebase runs our accounts and server, which may be outside your country. It holds your email, a protected form of your password, your display name, your country if you give one, and your sharing choice. It also sees your IP address. You must be 16 or older.',
-        'We store your groups, the posts you pray for or report, and counters that limit abuse. While you share a fast or link it to a group, we also store its plan, its start, pause and rest times, and the message you chose to post. Afterward we keep an ID and the posting times of your most recent ones. We use these only to run the feed and groups and keep them safe.',
+        'We store your groups, any note you post as a leader, the posts you pray for or report, counters that limit abuse, and whether your account is suspended. While you share a fast or link it to a group, we also store its plan, its start, pause and rest times, and the message you chose to post. Afterward we keep an ID and the posting times of your most recent ones. We use these only to run the feed and groups and keep them safe.',
       ],
     },
     others: {
       title: 'What other people see',
       paragraphs: [
         'When you share a fast, anyone signed in can see your display name, country, plan, day and message. That shows that you practice a faith, so share only if it is safe for you. The post goes when the fast ends, when you stop sharing, or a day after Horeb last went online.',
-        'People in your groups see your display name. If you link a fast, their phones receive its fasting times, to show which day you are on. Nobody else in the app sees your email, or who prayed for or reported a post.',
+        'People in your groups see your display name. If a leader removes you, they still see that name, so that they can let you back in. If you link a fast, their phones receive its fasting times, to show which day you are on. Nobody else in the app sees your email, or who prayed for or reported a post.',
         'When a post is reported, our moderators can read a copy of it, even after it leaves the feed.',
       ],
     },
