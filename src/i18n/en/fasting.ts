@@ -96,8 +96,6 @@ export const fasting = {
     keep: 'Keep my fast',
     end: 'End current fast',
     cancel: 'Cancel scheduled fast',
-    ended: 'Fast ended. Return to eating gently.',
-    endedAction: 'How',
   },
   safety: {
     summary:
@@ -275,6 +273,8 @@ export const fasting = {
       'This plan runs until {{time}}, so History will list it as “Ended early”, with your answer beside it.',
     confirm: 'End fast now',
     keep: 'Keep fasting',
+    returnToEating: 'Fast ended. Return to eating gently.',
+    returnToEatingAction: 'How',
   },
   cancel: {
     open: 'Cancel fast',

@@ -9,14 +9,13 @@ import {ListRow} from '@/components/ListRow';
 import {LoadError} from '@/components/QueryContent';
 import {Sheet} from '@/components/Sheet';
 import {ThemedText} from '@/components/ThemedText';
-import {useToast} from '@/components/Toast';
 import {getPlan} from '@/content/plans/catalog';
 
 import {PLAN_APPEARANCE} from '../appearance';
 import {useFastStage, useOpenFast} from '../data/useFasts';
 import {EndFastSheet} from '../end/EndFastSheet';
 import {useCancelFast} from '../end/useCancelFast';
-import {getArticleHref} from '../hrefs';
+import {useReturnToEatingToast} from '../end/useReturnToEatingToast';
 import type {Fast} from '../types';
 import {StartSheet, type StartSheetProps} from './StartSheet';
 
@@ -74,22 +73,14 @@ interface EndCurrentPromptProps {
 
 function EndCurrentPrompt({fast, onCleared, onClose}: EndCurrentPromptProps) {
   const {t} = useTranslation('fasting');
-  const showToast = useToast();
+  const showReturnToEatingToast = useReturnToEatingToast();
   const {phase, currentDay} = useFastStage(fast);
   const [isEnding, setIsEnding] = useState(false);
   const requestCancel = useCancelFast(fast, onCleared);
 
   function handleEnded() {
     onCleared();
-    if (fast.nonFoodSubject === null) {
-      showToast({
-        message: t('blocked.ended'),
-        action: {
-          label: t('blocked.endedAction'),
-          onPress: () => router.push(getArticleHref('breaking-a-fast')),
-        },
-      });
-    }
+    if (fast.nonFoodSubject === null) showReturnToEatingToast();
   }
 
   if (isEnding) {

@@ -9,6 +9,7 @@ import {useToast} from '@/components/Toast';
 import {getPlan} from '@/content/plans/catalog';
 import {isFastRefusal} from '@/features/fasting/data/FastRefusal';
 import {correctFast} from '@/features/fasting/data/fastRepository';
+import {useReturnToEatingToast} from '@/features/fasting/end/useReturnToEatingToast';
 import {moveFastBounds} from '@/features/fasting/fastRules';
 import type {Fast} from '@/features/fasting/types';
 import {useCurrentMinute} from '@/services/ClockProvider';
@@ -31,12 +32,19 @@ export function CorrectionSheet({
 }) {
   const {t} = useTranslation(['history', 'common']);
   const showToast = useToast();
+  const showReturnToEatingToast = useReturnToEatingToast();
   const now = useCurrentMinute();
+  // State, because `fast` is reloaded with its new end before `onSuccess` runs.
+  const [wasOpen] = useState(fast.endedAt === null);
   const [changes, setChanges] = useState<BoundChanges>({});
   const correction = useDatabaseMutation(correctFast, {
     meta: {isErrorHandled: isFastRefusal},
-    onSuccess: () => {
-      showToast({message: t('correct.done')});
+    onSuccess: ({endedAt, nonFoodSubject}) => {
+      if (wasOpen && endedAt !== null && nonFoodSubject === null) {
+        showReturnToEatingToast();
+      } else {
+        showToast({message: t('correct.done')});
+      }
       onClose();
     },
   });

@@ -86,16 +86,36 @@ describe('correcting a fast', () => {
       );
     });
 
-    it('ends it at a time that has passed', async () => {
-      await renderHistory('13T09:00', [fast]);
+    async function endThroughCorrection(openFast) {
+      await renderHistory('13T09:00', [openFast]);
       await openCorrection();
-
       await pressControl('I’ve already ended it', 'switch');
       await fillTimestamp('End', '12T20:00');
-      await saveCorrection();
+      await pressControl('Save');
+    }
+
+    it('ends it at a time that has passed', async () => {
+      await endThroughCorrection(fast);
 
       expect(await screen.findByText('12 h')).toBeOnTheScreen();
       expect(screen.getByText('Ended early')).toBeOnTheScreen();
+    });
+
+    it('links to the advice on returning to eating when it ends a food fast', async () => {
+      await endThroughCorrection(fast);
+      await screen.findByText('Fast ended. Return to eating gently.');
+
+      await pressControl('How');
+
+      expect(
+        await screen.findByRole('heading', {name: 'Breaking a fast'}),
+      ).toBeOnTheScreen();
+    });
+
+    it('shows the plain confirmation when it ends a non-food fast', async () => {
+      await endThroughCorrection({...fast, nonFoodSubject: 'TV'});
+
+      expect(await screen.findByText('Times corrected')).toBeOnTheScreen();
     });
   });
 });
