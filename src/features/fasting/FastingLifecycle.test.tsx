@@ -1,4 +1,5 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
+import {Linking} from 'react-native';
 
 import {DAY_MS, HOUR_MS} from '@contracts/time';
 import {NOW, renderWithFasts} from '@test/acceptance/fastingSupport';
@@ -111,6 +112,13 @@ describe('notifications', () => {
       ),
     );
     expect(listFireTimes(services).at(-1)).toBe(fast.plannedEndAt);
+  });
+
+  it('can be allowed in system settings from the banner after a denial', async () => {
+    await renderWithFasts('/', [fast], {permission: 'denied'});
+    await pressControl('Open settings');
+
+    expect(Linking.openSettings).toHaveBeenCalledTimes(1);
   });
 
   it('are scheduled on foreground after permission is granted in system settings', async () => {

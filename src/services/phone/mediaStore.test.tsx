@@ -1,4 +1,6 @@
 import {createHash} from 'node:crypto';
+import {renameSync} from 'node:fs';
+import {fileURLToPath} from 'node:url';
 
 import {
   createFile,
@@ -310,6 +312,22 @@ describe('an installed file', () => {
     await refreshCatalog([ITEM]);
     serveFile(CONTENT);
     await downloadItem();
+  });
+
+  it('is found after an app update moves the document directory', async () => {
+    const movedDirectory = new Directory(
+      Paths.document.parentDirectory,
+      'moved',
+    );
+    renameSync(
+      fileURLToPath(Paths.document.uri),
+      fileURLToPath(movedDirectory.uri),
+    );
+    jest.replaceProperty(Paths, 'document', movedDirectory);
+
+    expect(await store.localPath(ITEM.remotePath)).toBe(
+      `${movedDirectory.uri}/media/topics/nave.sqlite`,
+    );
   });
 
   it('has no local path after remove', async () => {

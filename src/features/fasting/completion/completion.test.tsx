@@ -17,6 +17,32 @@ it('says before confirmation that the status will be "Ended early"', async () =>
   ).toBeVisible();
 });
 
+it('lists the signs that need emergency care in "I feel unwell"', async () => {
+  await renderWithFasts('/fast', [fast]);
+  await pressControl('I feel unwell');
+  await screen.findByText(/call your local emergency number now/);
+
+  for (const sign of [
+    'Fainting or a seizure',
+    'Confusion',
+    'Chest pain',
+    'Breathlessness',
+  ]) {
+    expect(screen.getByText(sign)).toBeVisible();
+  }
+});
+
+it('advises a clinician for repeated vomiting in "I feel unwell"', async () => {
+  await renderWithFasts('/fast', [fast]);
+  await pressControl('I feel unwell');
+
+  expect(
+    await screen.findByText(
+      /contact a clinician if you have repeated vomiting/,
+    ),
+  ).toBeVisible();
+});
+
 it('ends in one tap from "I feel unwell" and shows how to return to eating', async () => {
   await renderWithFasts('/fast', [fast]);
   await pressControl('I feel unwell');

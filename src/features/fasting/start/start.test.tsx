@@ -87,6 +87,18 @@ it('refuses an overlapping start, with a link to the other fast', async () => {
   expect(screen.getByRole('button', {name: 'View that fast'})).toBeVisible();
 });
 
+it.each(['water-3', 'esther-3'])(
+  'offers no eating window for %s',
+  async planId => {
+    await openStartSheet(planId);
+    await screen.findByRole('button', {name: 'Start fast'});
+
+    expect(
+      screen.queryByRole('switch', {name: 'Daily eating window'}),
+    ).toBeNull();
+  },
+);
+
 it('refuses an eating window under an hour', async () => {
   await openStartSheet('daniel-7');
   await pressControl('Daily eating window', 'switch');
@@ -150,6 +162,16 @@ it('starts the new plan after the current fast is ended from the prompt', async 
   expect(await screen.findByText('Day 1 of 3')).toBeVisible();
 });
 
+it('advises on returning to eating after a food fast is ended from the prompt', async () => {
+  await openStartSheet('first-fast', [createFast({startAt: NOW - HOUR_MS})]);
+  await pressControl('End current fast');
+  await pressControl('End fast now');
+
+  expect(
+    await screen.findByText('Fast ended. Return to eating gently.'),
+  ).toBeOnTheScreen();
+});
+
 it('warns about diabetes in the start sheet of a plan without the safety notice', async () => {
   await openStartSheet('first-fast');
   await screen.findByRole('button', {name: 'Start fast'});
@@ -168,6 +190,23 @@ describe('the safety notice', () => {
       expect(await listStoredFasts(services)).toEqual([]);
     },
   );
+
+  it('names the six risk groups', async () => {
+    await openStartSheet('water-3');
+    await pressControl('Start fast');
+    await screen.findByRole('button', {name: 'I understand, continue'});
+
+    for (const riskGroup of [
+      'Have diabetes or take medicine that lowers blood glucose',
+      'Are pregnant or nursing',
+      'Are under 18',
+      'Are underweight',
+      'Have a chronic illness',
+      'Have, or have ever had, an eating disorder',
+    ]) {
+      expect(screen.getByText(riskGroup)).toBeVisible();
+    }
+  });
 
   it('is not shown again for an acknowledged plan', async () => {
     const services = await openStartSheet('water-3');

@@ -80,6 +80,27 @@ it('shows a Sunday of Lent as a rest day, without "Pause day"', async () => {
   expect(screen.queryByRole('button', {name: 'Pause day'})).toBeNull();
 });
 
+it('counts down to the start of a scheduled fast', async () => {
+  const {clock} = await renderWithFasts('/fast', [
+    createFast({startAt: NOW + 2 * HOUR_MS}),
+  ]);
+  await screen.findByText('Starts in');
+
+  await act(async () => clock.advance(1000));
+
+  expect(screen.getByText('01:59:59')).toBeVisible();
+});
+
+it.each(['Check in', 'Pause day'])(
+  'offers no "%s" for a scheduled fast',
+  async name => {
+    await renderWithFasts('/fast', [createFast({startAt: NOW + DAY_MS})]);
+    await screen.findByRole('button', {name: 'Cancel fast'});
+
+    expect(screen.queryByRole('button', {name})).toBeNull();
+  },
+);
+
 it('removes a scheduled fast when it is cancelled', async () => {
   await renderWithFasts('/fast', [createFast({startAt: NOW + DAY_MS})]);
   await pressControl('Cancel fast');
