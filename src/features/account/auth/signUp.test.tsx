@@ -22,6 +22,8 @@ jest.mock('firebase/functions', () => {
   return {...sdk, httpsCallable: jest.fn(sdk.httpsCallable)};
 });
 
+const PASSWORD = 'a new password';
+
 async function fillSignUp({
   email = `${randomUUID()}@example.com`,
   displayName = 'Cassandra',
@@ -29,7 +31,7 @@ async function fillSignUp({
   const services = await renderApp({url: '/account'});
   await pressControl('Create an account');
   await fillField('Email', email);
-  await fillField('Password', 'a new password');
+  await fillField('Password', PASSWORD);
   await fillField('Display name', displayName);
   await pressControl('I accept the community guidelines', 'checkbox');
   await pressControl('I am 16 or older', 'checkbox');
@@ -111,6 +113,24 @@ test('offers sign-in for an email that has an account', async () => {
   expect(screen.getByLabelText('Email')).toHaveDisplayValue(email);
 });
 
+test('does not overwrite the profile of an account with the same email and password', async () => {
+  const {userId, email, profile} = await createAccount({
+    password: PASSWORD,
+    shareInFeed: false,
+  });
+  await fillSignUp({email});
+  await pressControl('Create account');
+
+  await screen.findByText('This email address already has an account.');
+  expect(await readDocument(`users/${userId}`)).toEqual(profile);
+});
+
+test('advises a first name only', async () => {
+  await renderApp({url: '/sign-up'});
+
+  expect(await screen.findByText(/a first name is enough/)).toBeOnTheScreen();
+});
+
 test('advises mobile data at the limit of sign-ups per IP address', async () => {
   await fillSignUp();
   createUserWithEmailAndPassword.mockRejectedValueOnce({
@@ -126,6 +146,21 @@ test('a retry finishes a sign-up whose profile was not saved', async () => {
   httpsCallable.mockReturnValueOnce(() =>
     Promise.reject({code: 'functions/internal'}),
   );
+  await pressControl('Create account');
+  await pressControl('Try again');
+
+  expect(await readCreatedProfile(services)).toMatchObject({
+    displayName: 'Cassandra',
+  });
+});
+
+test('a retry finishes a sign-up whose saveProfile response was lost', async () => {
+  const services = await fillSignUp({displayName: ' Cassandra '});
+  const sdk = jest.requireActual('firebase/functions');
+  httpsCallable.mockImplementationOnce((functions, name) => async request => {
+    await sdk.httpsCallable(functions, name)(request);
+    throw {code: 'functions/internal'};
+  });
   await pressControl('Create account');
   await pressControl('Try again');
 
