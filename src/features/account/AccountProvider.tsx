@@ -33,6 +33,10 @@ export function AccountProvider({children}: PropsWithChildren) {
     [session, userId],
   );
 
+  useEffect(() => {
+    void session.clearStaleCache();
+  }, [session]);
+
   return (
     <SessionContext value={session}>
       <QueueContext value={queue}>

@@ -58,8 +58,21 @@ export async function deleteCachedDocuments(
   );
 }
 
-export async function clearServerCache(database: Database): Promise<void> {
-  await database.write(transaction =>
-    transaction.run('DELETE FROM serverCache'),
+/** Deletes the rows of every user but `keptUserId`. Null deletes all rows. */
+export async function clearServerCache(
+  database: Database,
+  keptUserId: string | null,
+): Promise<void> {
+  // Every launch calls this, and the read saves it a write transaction.
+  const staleRow = await database.getFirst(
+    'SELECT 1 FROM serverCache WHERE userId IS NOT ?',
+    [keptUserId],
   );
+  if (staleRow) {
+    await database.write(transaction =>
+      transaction.run('DELETE FROM serverCache WHERE userId IS NOT ?', [
+        keptUserId,
+      ]),
+    );
+  }
 }

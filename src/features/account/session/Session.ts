@@ -13,6 +13,7 @@ import {shallow} from 'zustand/vanilla/shallow';
 
 import {callFunction} from '@/lib/server/callFunction';
 import type {Connection} from '@/lib/server/connection';
+import {deletePresenceRecord} from '@/lib/server/presenceStorage';
 import {deleteQueue} from '@/lib/server/queueStorage';
 import {clearServerCache} from '@/lib/server/serverCache';
 import {ServerError, toServerError} from '@/lib/server/serverError';
@@ -173,9 +174,17 @@ export class Session {
   async signOut(): Promise<void> {
     await this.saveMember(null);
     await Promise.all([
-      clearServerCache(this.storage.database),
+      this.clearStaleCache(),
       signOut(this.connectFirebase().auth),
     ]);
+  }
+
+  /** Deletes the cache of signed-out accounts. Never rejects: the next launch or sign-in retries. */
+  async clearStaleCache(): Promise<void> {
+    const userId = this.getMember()?.userId ?? null;
+    await clearServerCache(this.storage.database, userId).catch(
+      () => undefined,
+    );
   }
 
   async deleteAccount({userId, email}: Member, password: string) {
@@ -229,6 +238,7 @@ export class Session {
       if (this.getMember()) {
         await this.signOut();
       }
+      await this.clearStaleCache();
       const client = this.connectFirebase();
       this.pendingEmail = email;
       // A request can succeed after its timeout, so this guard lasts until the request settles.
@@ -268,5 +278,6 @@ export class Session {
       [BLOCKED_PEOPLE_SETTING.key]: otherLists,
     });
     await deleteQueue(userId);
+    await deletePresenceRecord(userId);
   }
 }

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {router} from 'expo-router';
 import {setLogLevel} from 'firebase/firestore';
@@ -108,6 +109,19 @@ test('signing out removes the post', async () => {
   );
   await screen.findByText('Signed out');
   await waitForNoPost(readPost);
+});
+
+test('account deletion removes the presence record', async () => {
+  const {account} = await renderPublishedFast();
+  const readRecord = () => AsyncStorage.getItem(`presence:${account.userId}`);
+  expect(await readRecord()).not.toBeNull();
+  await openPath('/account/delete');
+  await fillField('Password', account.password);
+  await pressControl('Delete my account');
+  await pressControl('Delete for good');
+
+  await screen.findByText('Your account is deleted');
+  expect(await readRecord()).toBeNull();
 });
 
 test('a linked fast that is not shared reaches only its group', async () => {
