@@ -3,7 +3,12 @@ import {act, fireEvent, screen} from '@testing-library/react-native';
 import {Session} from '@/features/account/session/Session';
 import {ServerError} from '@/lib/server/serverError';
 import {HOUR_MS} from '@contracts/time';
-import {exhaustRateLimit, updateAccountState} from '@test/emulator/accounts';
+import {failTableWrites} from '@test/databaseFaults';
+import {
+  createAccount,
+  exhaustRateLimit,
+  updateAccountState,
+} from '@test/emulator/accounts';
 import {adminFirestore} from '@test/emulator/adminFirestore';
 import {deleteAllPosts, insertPost} from '@test/emulator/posts';
 import {
@@ -12,6 +17,7 @@ import {
   setOnline,
   waitForServer,
 } from '@test/feed';
+import {createFast, insertFasts} from '@test/fixtures/fasts';
 import {failNextQueueWrite, SAVE_FAILED_TEXT} from '@test/queueFaults';
 import {
   fillField,
@@ -134,6 +140,31 @@ test('a message that cannot be stored keeps its text', async () => {
 
   await screen.findByText(SAVE_FAILED_TEXT);
   expect(screen.getByLabelText(MESSAGE_LABEL)).toHaveDisplayValue('For rain');
+});
+
+test('a rejected message that cannot be removed is removed after the next resume', async () => {
+  const account = await createAccount();
+  const fast = createFast({
+    startAt: Date.now() - HOUR_MS,
+    userId: account.userId,
+    isShared: true,
+    feedMessage: 'Visit example.com/pray',
+  });
+  let removeFault;
+  const {services} = await renderMember('/fast', {
+    account,
+    seed: async transaction => {
+      await insertFasts(transaction, [fast]);
+      removeFault = await failTableWrites(transaction, 'UPDATE', 'fasts');
+    },
+  });
+  await screen.findByText(SAVE_FAILED_TEXT);
+  await removeFault();
+  await resumeAfter(services, HOUR_MS);
+
+  expect(
+    await screen.findByRole('button', {name: 'Add a message'}),
+  ).toBeOnTheScreen();
 });
 
 test('a refused post names the cause', async () => {

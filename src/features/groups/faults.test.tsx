@@ -8,6 +8,7 @@ import {
   pressMenuItem,
   renderGroup,
 } from '@test/acceptance/groupsSupport';
+import {failTableWrites} from '@test/databaseFaults';
 import {setOnline} from '@test/feed';
 import {createFast, insertFasts} from '@test/fixtures/fasts';
 import {failNextQueueWrite, SAVE_FAILED_TEXT} from '@test/queueFaults';
@@ -119,6 +120,25 @@ test('a link that cannot be stored leaves the fast unlinked', async () => {
       'SELECT groupId FROM fasts',
     ),
   ).toEqual([{groupId: null}]);
+});
+
+test('an unlink that cannot be stored leaves the fast linked', async () => {
+  const {group, member} = await createGroupWithMember();
+  const fast = createFast({
+    startAt: Date.now() - HOUR_MS,
+    userId: member.userId,
+    groupId: group.id,
+  });
+  const {databaseFiles} = await renderGroup(group, member, {
+    seed: transaction => insertFasts(transaction, [fast]),
+  });
+  await failTableWrites(databaseFiles.userConnection, 'UPDATE', 'fasts');
+  await pressMenuItem(/^Unlink my fast/);
+
+  await screen.findByText(SAVE_FAILED_TEXT);
+  expect(
+    await screen.findByRole('button', {name: 'Open my fast'}),
+  ).toBeOnTheScreen();
 });
 
 test('a double tap on "Create group" queues one group', async () => {

@@ -2,9 +2,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import {act, screen, waitFor} from '@testing-library/react-native';
 import {httpsCallable} from 'firebase/functions';
 
+import {HOUR_MS} from '@contracts/time';
 import {createAccount} from '@test/emulator/accounts';
 import {adminFirestore, readDocument} from '@test/emulator/adminFirestore';
 import {waitUntil} from '@test/emulator/waitUntil';
+import {createFast, insertFasts} from '@test/fixtures/fasts';
+import {createJournalEntry, insertJournalEntries} from '@test/fixtures/journal';
 import {
   fillField,
   pressControl,
@@ -34,6 +37,17 @@ async function submitDeletion(password) {
   await fillField('Password', password);
   await pressControl('Delete my account');
   await pressControl('Delete for good');
+}
+
+async function deleteAccount({password}) {
+  await submitDeletion(password);
+  await screen.findByText('Your account is deleted');
+}
+
+async function signOut() {
+  await pressControl(/^Sign out, /);
+  await pressControl('Sign out');
+  await screen.findByText('Signed out');
 }
 
 test('saves a new display name', async () => {
@@ -97,7 +111,7 @@ test('does not list the people whom another account blocked', async () => {
   ).toBeOnTheScreen();
 });
 
-test('deletion removes the profile from the server and the user id from the phone', async () => {
+test('deletion removes the profile from the server and the user id from AsyncStorage', async () => {
   const account = await createAccount();
   await storeSetting(BLOCKED_PEOPLE_SETTING, {[account.userId]: [SAUL]});
   await renderSignedIn({url: '/account/delete', account});
@@ -140,4 +154,38 @@ test('deletion is unavailable offline', async () => {
   expect(
     screen.getByRole('button', {name: 'Delete my account'}),
   ).toBeDisabled();
+});
+
+describe.each([
+  ['sign-out', '/account', signOut],
+  ['deletion', '/account/delete', deleteAccount],
+])('after %s and a restart', (_title, url, endSession) => {
+  test('the member’s fast is still running', async () => {
+    const account = await createAccount();
+    const fast = createFast({
+      startAt: Date.now() - HOUR_MS,
+      userId: account.userId,
+    });
+    const {services} = await renderSignedIn({
+      url,
+      account,
+      seed: transaction => insertFasts(transaction, [fast]),
+    });
+    await endSession(account);
+    await restartApp(services, '/');
+
+    expect(await screen.findByText('Day 1 of 7')).toBeOnTheScreen();
+  });
+
+  test('the journal still has its entry', async () => {
+    const entry = createJournalEntry();
+    const {services, account} = await renderSignedIn({
+      url,
+      seed: transaction => insertJournalEntries(transaction, [entry]),
+    });
+    await endSession(account);
+    await restartApp(services, '/journal');
+
+    expect(await screen.findByText(entry.title)).toBeOnTheScreen();
+  });
 });

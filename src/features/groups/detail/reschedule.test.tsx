@@ -4,8 +4,10 @@ import {
   createGroupWithMember,
   renderGroup,
 } from '@test/acceptance/groupsSupport';
+import {failTableWrites} from '@test/databaseFaults';
 import {getDateFromNow} from '@test/emulator/groups';
 import {createFast, insertFasts} from '@test/fixtures/fasts';
+import {SAVE_FAILED_TEXT} from '@test/queueFaults';
 import {pressControl} from '@test/renderApp';
 
 const GROUP_DATE = getDateFromNow(12);
@@ -38,6 +40,19 @@ test('one tap moves a scheduled fast to the group’s new date', async () => {
       'SELECT startAt FROM fasts',
     ),
   ).toEqual([{startAt: Date.parse(GROUP_DATE)}]);
+});
+
+test('a move that cannot be stored is reported and offered again', async () => {
+  const {databaseFiles} = await renderLinkedFast({
+    startDate: getDateFromNow(5),
+  });
+  await failTableWrites(databaseFiles.userConnection, 'UPDATE', 'fasts');
+  await pressControl(/^Move it to/);
+
+  await screen.findByText(SAVE_FAILED_TEXT);
+  expect(
+    await screen.findByRole('button', {name: /^Move it to/, disabled: false}),
+  ).toBeOnTheScreen();
 });
 
 test('a fast scheduled on the earlier plan leads to the group’s new plan', async () => {
