@@ -9,7 +9,7 @@ import {
   test,
   visitPath,
 } from '../support/app';
-import {captureScrolledState, captureState} from './captureState';
+import {captureScrolledState, captureState} from '../support/captureStates';
 import {stallRequests} from './stallServer';
 
 const LONGEST_NAME = 'Oluwadamilare Nwachukwu-Mensah';

@@ -9,8 +9,7 @@ import {
 } from '../support/app';
 import {runSql} from '../support/bible';
 import {captureScreen} from '../support/capture';
-import {captureErrorAndLoading} from '../support/commonStates';
-import {getSkeletons} from '../support/fasting';
+import {captureErrorAndLoading, getSkeletons} from '../support/captureStates';
 
 const NOW = '2027-01-20T15:00:00Z';
 const LONGEST_RECENT_SEARCHES = [

@@ -13,7 +13,7 @@ import {
   captureErrorAndLoading,
   captureNotFound,
   captureSheet,
-} from '../support/commonStates';
+} from '../support/captureStates';
 
 function scrollToEnd(page) {
   return expect(async () => {

@@ -13,8 +13,9 @@ import {
   captureErrorAndLoading,
   captureNotFound,
   captureSheet,
-} from '../support/commonStates';
-import {expectText, getSkeletons} from '../support/fasting';
+  getSkeletons,
+} from '../support/captureStates';
+import {expectText} from '../support/fasting';
 
 const LONGEST_NOTE = ''.padEnd(1000, 'Pray this for the church on Sunday. ');
 

@@ -21,7 +21,7 @@ import {
   captureLoadingState,
   captureScrolledState,
   captureState,
-} from './captureState';
+} from '../support/captureStates';
 import {stallFirestoreReads} from './stallServer';
 
 test.beforeEach(deleteAllPosts);

@@ -13,7 +13,7 @@ import {
   captureLoadingState,
   captureScrolledState,
   captureState,
-} from './captureState';
+} from '../support/captureStates';
 import {createFullGroup, GROUP_LIST_PATH, openAs} from './groupsSupport';
 import {stallFirestoreReads} from './stallServer';
 

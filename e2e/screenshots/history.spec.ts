@@ -22,11 +22,10 @@ import {
   visitPath,
 } from '../support/app';
 import {captureScreen} from '../support/capture';
+import {captureState, getSkeletons} from '../support/captureStates';
 import {
-  captureLoadedScreen,
   createLongText,
   expectText,
-  getSkeletons,
   NOW,
   openWithFasts,
 } from '../support/fasting';
@@ -43,24 +42,24 @@ async function openSampleHistory(page, scale: number) {
 
 test('history without data', async ({page}) => {
   await openApp(page, '/history');
-  await captureLoadedScreen(page, 'history/empty', 'No fasts yet');
+  await captureState(page, 'history/empty', 'No fasts yet');
   await pressControl(page, 'Growth', 'tab');
-  await captureLoadedScreen(page, 'growth/empty', 'Growth takes time');
+  await captureState(page, 'growth/empty', 'Growth takes time');
 });
 
 test('history with one added fast', async ({page}) => {
   await openWithFasts(page, '/history');
   await pressControl(page, 'Add a past fast');
-  await captureLoadedScreen(page, 'history/add', 'Add to History');
+  await captureState(page, 'history/add', 'Add to History');
   await pressControl(page, 'Add to History');
   await pressControl(page, 'View');
-  await captureLoadedScreen(page, 'story/empty', / · WEB$/);
+  await captureState(page, 'story/empty', / · WEB$/);
   await pressControl(page, 'Back');
   await pressControl(page, 'Growth', 'tab');
-  await captureLoadedScreen(page, 'growth/one-fast', 'Your year');
+  await captureState(page, 'growth/one-fast', 'Your year');
   await pressControl(page, 'Add a past fast');
   await pressControl(page, 'Add to History');
-  await captureLoadedScreen(page, 'history/add-overlap', 'View that fast');
+  await captureState(page, 'history/add-overlap', 'View that fast');
 });
 
 test('history of five years', async ({page}) => {
@@ -71,11 +70,11 @@ test('history of five years', async ({page}) => {
     .getByLabel(/fasted/)
     .first()
     .waitFor();
-  await captureLoadedScreen(page, 'history/full', 'Hours by kind of fast', {
+  await captureState(page, 'history/full', 'Hours by kind of fast', {
     fullHeight: 1500,
   });
   await pressControl(page, 'Growth', 'tab');
-  await captureLoadedScreen(page, 'growth/full', 'Your year', {
+  await captureState(page, 'growth/full', 'Your year', {
     fullHeight: 2400,
   });
 });
@@ -88,20 +87,20 @@ test('story of a fast', async ({page}) => {
        FROM fasts WHERE id = 'sample-fast-1'`,
     ),
   );
-  await captureLoadedScreen(page, 'story/full', 'Mood in this fast', {
+  await captureState(page, 'story/full', 'Mood in this fast', {
     fullHeight: 2400,
   });
   await pressControl(page, 'Correct times');
   await page.getByLabel('End date').fill('2026-01-01');
   await pressControl(page, 'Save');
-  await captureLoadedScreen(
+  await captureState(
     page,
     'story/correct-refused',
     'The end must come after the start.',
   );
   await pressControl(page, 'Close');
   await pressControl(page, 'Delete fast');
-  await captureLoadedScreen(page, 'story/delete', 'Delete this fast?');
+  await captureState(page, 'story/delete', 'Delete this fast?');
 });
 
 test('story with an answered prayer, open and locked', async ({page}) => {
@@ -123,7 +122,7 @@ test('story with an answered prayer, open and locked', async ({page}) => {
     await insertFasts(transaction, [fast]);
     await insertJournalEntries(transaction, [prayer]);
   });
-  await captureLoadedScreen(page, 'story/answered', 'Prayers since answered', {
+  await captureState(page, 'story/answered', 'Prayers since answered', {
     fullHeight: 1700,
   });
 
@@ -131,7 +130,7 @@ test('story with an answered prayer, open and locked', async ({page}) => {
     localStorage.setItem('device:isJournalLockEnabled', 'true'),
   );
   await visitPath(page, `/history/${fast.id}`);
-  await captureLoadedScreen(page, 'story/locked', 'Your journal is locked', {
+  await captureState(page, 'story/locked', 'Your journal is locked', {
     fullHeight: 1700,
   });
 });
@@ -153,14 +152,14 @@ test('story with the longest text, offline', async ({page}) => {
     checkIns: [createCheckIn({fastId: fast.id, at: startAt + HOUR_MS, note})],
     controls: {isOffline: true},
   });
-  await captureLoadedScreen(page, 'story/longest-offline', 'Ended early', {
+  await captureState(page, 'story/longest-offline', 'Ended early', {
     fullHeight: 2400,
   });
 });
 
 test('story of a deleted fast', async ({page}) => {
   await openApp(page, '/history/deleted');
-  await captureLoadedScreen(page, 'story/not-found', 'Go to Home');
+  await captureState(page, 'story/not-found', 'Go to Home');
 });
 
 test('history of an open fast', async ({page}) => {
@@ -174,15 +173,11 @@ test('history of an open fast', async ({page}) => {
     .getByLabel(/fast planned/)
     .first()
     .waitFor();
-  await captureLoadedScreen(page, 'history/open', 'In progress');
+  await captureState(page, 'history/open', 'In progress');
   await pressControl(page, /^Daniel Fast, In progress/);
-  await captureLoadedScreen(page, 'story/open', 'Planned end');
+  await captureState(page, 'story/open', 'Planned end');
   await pressControl(page, 'Correct times');
-  await captureLoadedScreen(
-    page,
-    'story/correct-open',
-    'I’ve already ended it',
-  );
+  await captureState(page, 'story/correct-open', 'I’ve already ended it');
 });
 
 test('history and growth after a failure and while loading', async ({page}) => {
@@ -194,7 +189,7 @@ test('history and growth after a failure and while loading', async ({page}) => {
     ['growth', 'Growth'],
   ]) {
     await pressControl(page, tabName, 'tab');
-    await captureLoadedScreen(page, `${directory}/error`, 'Try again');
+    await captureState(page, `${directory}/error`, 'Try again');
   }
 
   await setControls(page, {databaseMode: 'readsHang'});

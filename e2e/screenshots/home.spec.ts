@@ -3,13 +3,8 @@ import {createCompletedFast, createFast} from '@test/fixtures/fasts';
 
 import {openApp, pressControl, setControls, test} from '../support/app';
 import {captureScreen} from '../support/capture';
-import {
-  captureLoadedScreen,
-  expectText,
-  getSkeletons,
-  NOW,
-  openWithFasts,
-} from '../support/fasting';
+import {captureState, getSkeletons} from '../support/captureStates';
+import {expectText, NOW, openWithFasts} from '../support/fasting';
 
 const DAY_THREE_START_AT = NOW - 58.8 * HOUR_MS;
 
@@ -58,7 +53,7 @@ for (const {name, expectedText, fasts, options} of [
 ]) {
   test(`Home: ${name}`, async ({page}) => {
     await openWithFasts(page, '/', fasts, options);
-    await captureLoadedScreen(page, `home/${name}`, expectedText);
+    await captureState(page, `home/${name}`, expectedText);
   });
 }
 
@@ -67,11 +62,7 @@ test('Home after a failure and while loading', async ({page}) => {
   await setControls(page, {databaseMode: 'readsFail'});
   await pressControl(page, 'Home', 'tab');
   await expectText(page, 'The passage could not be loaded.');
-  await captureLoadedScreen(
-    page,
-    'home/error',
-    'Your fast could not be loaded',
-  );
+  await captureState(page, 'home/error', 'Your fast could not be loaded');
 
   await setControls(page, {databaseMode: 'readsHang'});
   await pressControl(page, 'Try again');

@@ -1,6 +1,6 @@
 import {signIn} from '../support/account';
 import {openApp, pressControl, test, visitPath} from '../support/app';
-import {captureState} from './captureState';
+import {captureState} from '../support/captureStates';
 import {createFullGroup, GROUP_LIST_PATH, openAs} from './groupsSupport';
 import {stallRequests} from './stallServer';
 

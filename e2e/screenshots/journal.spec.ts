@@ -18,7 +18,7 @@ import {
   captureErrorAndLoading,
   captureNotFound,
   captureSheet,
-} from '../support/commonStates';
+} from '../support/captureStates';
 import {seedAndVisit} from '../support/journal';
 
 const NOW = '2027-01-10T15:00:00Z';

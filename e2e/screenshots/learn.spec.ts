@@ -1,6 +1,6 @@
 import {openApp, pressControl, test, visitPath} from '../support/app';
 import {captureScreen} from '../support/capture';
-import {captureNotFound} from '../support/commonStates';
+import {captureNotFound} from '../support/captureStates';
 
 test('learn article', async ({page}) => {
   await openApp(page, '/learn/what-is-fasting');

@@ -2,7 +2,7 @@ import {expect} from '@playwright/test';
 
 import {openApp, pressControl, test} from '../support/app';
 import {captureScreen} from '../support/capture';
-import {captureLoadedScreen} from '../support/fasting';
+import {captureState} from '../support/captureStates';
 
 test('onboarding', async ({page}) => {
   await openApp(page, '/', {isFirstLaunch: true});
@@ -17,7 +17,7 @@ test('onboarding', async ({page}) => {
     await captureScreen(page, `onboarding/${name}`);
     await pressControl(page, 'Next');
   }
-  await captureLoadedScreen(page, 'onboarding/reminders', 'Not now');
+  await captureState(page, 'onboarding/reminders', 'Not now');
   await pressControl(page, 'Not now');
-  await captureLoadedScreen(page, 'onboarding/welcome', 'Continue as guest');
+  await captureState(page, 'onboarding/welcome', 'Continue as guest');
 });

@@ -5,7 +5,7 @@ import {
   captureErrorAndLoading,
   captureNotFound,
   captureSheet,
-} from '../support/commonStates';
+} from '../support/captureStates';
 
 function seedPlan(page, planId, doneDayCount) {
   const doneDays = Array.from({length: doneDayCount}, (_, index) => index + 1);

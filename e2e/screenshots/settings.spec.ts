@@ -10,7 +10,7 @@ import {
   visitPath,
 } from '../support/app';
 import {captureScreen} from '../support/capture';
-import {captureSheet} from '../support/commonStates';
+import {captureSheet} from '../support/captureStates';
 import {expectText} from '../support/fasting';
 import {
   exportData,

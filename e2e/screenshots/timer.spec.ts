@@ -20,13 +20,8 @@ import {
   test,
 } from '../support/app';
 import {captureScreen} from '../support/capture';
-import {
-  captureLoadedScreen,
-  createLongText,
-  getSkeletons,
-  NOW,
-  openWithFasts,
-} from '../support/fasting';
+import {captureState, getSkeletons} from '../support/captureStates';
+import {createLongText, NOW, openWithFasts} from '../support/fasting';
 
 const DAY_THREE_START_AT = NOW - 58.8 * HOUR_MS;
 
@@ -46,12 +41,12 @@ test('checking in', async ({page}) => {
     createCheckIn({fastId: fast.id, at: NOW - 12 * HOUR_MS, mood: 1}),
   ];
   await openWithFasts(page, '/fast', [fast], {checkIns});
-  await captureLoadedScreen(page, 'timer/active', 'Weary', {fullHeight: 2300});
+  await captureState(page, 'timer/active', 'Weary', {fullHeight: 2300});
   await pressControl(page, 'Check in');
   await pressControl(page, 'Struggling', 'radio');
-  await captureLoadedScreen(page, 'timer/check-in', 'Save check-in');
+  await captureState(page, 'timer/check-in', 'Save check-in');
   await pressControl(page, 'Save check-in');
-  await captureLoadedScreen(page, 'timer/check-in-answer', / · WEB$/);
+  await captureState(page, 'timer/check-in-answer', / · WEB$/);
 });
 
 test('ending a fast', async ({page}) => {
@@ -59,15 +54,15 @@ test('ending a fast', async ({page}) => {
     createFast({startAt: DAY_THREE_START_AT}),
   ]);
   await pressControl(page, 'More options');
-  await captureLoadedScreen(page, 'timer/menu', 'About this plan');
+  await captureState(page, 'timer/menu', 'About this plan');
   await pressControl(page, 'Close');
   await pressControl(page, 'I feel unwell');
-  await captureLoadedScreen(page, 'timer/unwell', 'End my fast now');
+  await captureState(page, 'timer/unwell', 'End my fast now');
   await pressControl(page, 'Close');
   await pressControl(page, 'End fast');
-  await captureLoadedScreen(page, 'timer/end', 'End fast now');
+  await captureState(page, 'timer/end', 'End fast now');
   await pressControl(page, 'End fast now');
-  await captureLoadedScreen(page, 'completion/ended-early', / · WEB$/);
+  await captureState(page, 'completion/ended-early', / · WEB$/);
 });
 
 test('using the last pause day', async ({page}) => {
@@ -78,9 +73,9 @@ test('using the last pause day', async ({page}) => {
     }),
   ]);
   await pressControl(page, 'Pause day');
-  await captureLoadedScreen(page, 'timer/pause', 'Pause for 24 hours');
+  await captureState(page, 'timer/pause', 'Pause for 24 hours');
   await pressControl(page, 'Pause for 24 hours');
-  await captureLoadedScreen(page, 'timer/paused', 'Paused for a day');
+  await captureState(page, 'timer/paused', 'Paused for a day');
 });
 
 test('scheduled fast without notifications', async ({page}) => {
@@ -90,9 +85,9 @@ test('scheduled fast without notifications', async ({page}) => {
     [createFast({startAt: NOW + 22 * HOUR_MS})],
     {controls: {notificationPermission: 'denied'}},
   );
-  await captureLoadedScreen(page, 'timer/scheduled', 'Notifications are off');
+  await captureState(page, 'timer/scheduled', 'Notifications are off');
   await pressControl(page, 'Cancel fast');
-  await captureLoadedScreen(page, 'timer/cancel', 'Yes, cancel it');
+  await captureState(page, 'timer/cancel', 'Yes, cancel it');
 });
 
 test('Sunday of Lent', async ({page}) => {
@@ -100,7 +95,7 @@ test('Sunday of Lent', async ({page}) => {
   await openWithFasts(page, '/fast', [createFast({planId: 'lent', startAt})], {
     now: '2027-02-21T15:00:00Z',
   });
-  await captureLoadedScreen(page, 'timer/lent-sunday', 'Sunday is a rest day');
+  await captureState(page, 'timer/lent-sunday', 'Sunday is a rest day');
 });
 
 test('the longest fast and text, offline', async ({page}) => {
@@ -115,7 +110,7 @@ test('the longest fast and text, offline', async ({page}) => {
     checkIns: [createCheckIn({fastId: fast.id, at: NOW - HOUR_MS, note})],
     controls: {isOffline: true},
   });
-  await captureLoadedScreen(page, 'timer/longest-offline', 'Steady', {
+  await captureState(page, 'timer/longest-offline', 'Steady', {
     fullHeight: 2400,
   });
 
@@ -124,9 +119,9 @@ test('the longest fast and text, offline', async ({page}) => {
   await page
     .getByLabel(/^What will you carry/)
     .fill(createLongText(REFLECTION_LIMITS.max));
-  await captureLoadedScreen(page, 'completion/reflection', 'Save reflection');
+  await captureState(page, 'completion/reflection', 'Save reflection');
   await pressControl(page, 'Save reflection');
-  await captureLoadedScreen(page, 'completion/longest', 'Edit reflection');
+  await captureState(page, 'completion/longest', 'Edit reflection');
 });
 
 test('completing a fast', async ({page}) => {
@@ -134,19 +129,19 @@ test('completing a fast', async ({page}) => {
     createFast({planId: 'water-3', startAt: NOW - 2 * DAY_MS}),
   ]);
   await setClock(page, '2027-01-12T15:00:00Z');
-  await captureLoadedScreen(page, 'completion/completed', / · WEB$/, {
+  await captureState(page, 'completion/completed', / · WEB$/, {
     fullHeight: 1500,
   });
 });
 
 test('timer without a fast', async ({page}) => {
   await openApp(page, '/fast');
-  await captureLoadedScreen(page, 'timer/empty', 'No fast right now');
+  await captureState(page, 'timer/empty', 'No fast right now');
 });
 
 test('completion of a deleted fast', async ({page}) => {
   await openApp(page, '/completion/deleted');
-  await captureLoadedScreen(page, 'completion/not-found', 'Go to Home');
+  await captureState(page, 'completion/not-found', 'Go to Home');
 });
 
 for (const [directory, href] of [
@@ -161,7 +156,7 @@ for (const [directory, href] of [
       value => globalThis.horebDev.tapNotification(value),
       href,
     );
-    await captureLoadedScreen(page, `${directory}/error`, 'Try again');
+    await captureState(page, `${directory}/error`, 'Try again');
 
     await setControls(page, {databaseMode: 'readsHang'});
     await pressControl(page, 'Try again');

@@ -6,6 +6,7 @@ import {
   test,
 } from '../support/app';
 import {captureScreen} from '../support/capture';
+import {captureState} from '../support/captureStates';
 
 test('worship list', async ({page}) => {
   await openApp(page, '/worship');
@@ -127,7 +128,7 @@ test('worship playback error', async ({page}) => {
 
 test('worship quiet prayer', async ({page}) => {
   await openApp(page, '/worship/quiet-prayer', {now: '2027-01-10T15:00:00Z'});
-  await captureScreen(page, 'worship-quiet-setup');
+  await captureState(page, 'worship-quiet-setup', 'Soft music');
   await pressControl(page, 'Begin');
   await setClock(page, '2027-01-10T15:02:00Z');
   await captureScreen(page, 'worship-quiet-running');
@@ -141,8 +142,7 @@ test('worship quiet prayer', async ({page}) => {
 
 test('worship quiet prayer offline', async ({page}) => {
   await openApp(page, '/worship/quiet-prayer', {controls: {isOffline: true}});
-  await page.getByText(/music offline/).waitFor();
-  await captureScreen(page, 'worship-quiet-offline');
+  await captureState(page, 'worship-quiet-offline', /music offline/);
 });
 
 test('worship quiet music failure', async ({page}) => {

@@ -3,7 +3,6 @@ import {expect, type Page} from '@playwright/test';
 import {insertFasts} from '@test/fixtures/fasts';
 
 import {openApp} from './app';
-import {captureScreen} from './capture';
 import {seedAndVisit} from './journal';
 
 const NOW_ISO = '2027-01-10T12:48:00Z';
@@ -29,22 +28,6 @@ export function getVisibleText(page: Page, text: string | RegExp) {
 
 export function expectText(page: Page, text: string | RegExp) {
   return expect(getVisibleText(page, text).last()).toBeVisible();
-}
-
-export function getSkeletons(page: Page) {
-  return page.getByRole('progressbar', {name: 'Loading'});
-}
-
-/** Captures the screen once it shows `expectedText` and nothing on it is loading. */
-export async function captureLoadedScreen(
-  page: Page,
-  name: string,
-  expectedText: string | RegExp,
-  options?: Parameters<typeof captureScreen>[2],
-) {
-  await expectText(page, expectedText);
-  await expect(getSkeletons(page)).toHaveCount(0);
-  await captureScreen(page, name, options);
 }
 
 /** Returns `length` characters of prose, for a field at its limit. */
