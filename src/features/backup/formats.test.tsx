@@ -98,9 +98,13 @@ describe('AsyncStorage version 1', () => {
   );
 
   test('opens with every preference', async () => {
-    expect(
-      getPreferences((await loadSettingsStore()).getState()),
-    ).toMatchObject(EXPORT.preferences);
+    expect(getPreferences((await loadSettingsStore()).getState())).toEqual({
+      ...EXPORT.preferences,
+      'preference:reader': {
+        ...EXPORT.preferences['preference:reader'],
+        speechSpeed: 'normal',
+      },
+    });
   });
 
   test.each([
